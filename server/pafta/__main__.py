@@ -1,0 +1,3 @@
+from pafta.cli import app
+
+app(prog_name="pafta")

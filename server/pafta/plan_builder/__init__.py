@@ -1,0 +1,1 @@
+"""Turns the GIS files of a zoning plan into a plan package."""

@@ -1,0 +1,114 @@
+"""Writes the parcels, and the tables that link them."""
+
+import sqlite3
+from collections.abc import Sequence
+from operator import attrgetter
+
+import shapely
+
+from pafta.plan_builder.distances import Distances
+from pafta.plan_builder.layer import Layer
+from pafta.plan_builder.overlay import Overlay
+from pafta.plan_builder.parcels import ParcelT, list_areas
+from pafta.plan_builder.plan import Plan
+from pafta.plan_builder.sql import Columns, insert_cells, insert_columns, insert_rows
+from pafta.plan_package.identifiers import make_neighbourhood_id, make_old_parcel_id
+
+_COPIED_NEW_PARCEL_FIELDS = (
+    "far",
+    "coverage",
+    "max_height_m",
+    "storey_count",
+    "front_setback_m",
+    "side_setback_m",
+    "article18",
+    "plan_note",
+)
+
+
+def write_old_parcels(
+    connection: sqlite3.Connection,
+    plan: Plan,
+    overlay: Overlay,
+    distances: Distances,
+    content_hashes: list[str],
+) -> None:
+    records = plan.old_parcels.records
+    numbers = [record.number for record in records]
+    columns: Columns = {
+        "id": [make_old_parcel_id(*number) for number in numbers],
+        "neighbourhood_id": [number.neighbourhood_id for number in numbers],
+        "block": [number.block for number in numbers],
+        "parcel": [number.parcel for number in numbers],
+        "area_source": ["deed" if record.area_m2 else "computed" for record in records],
+        "article18": _list_article18_flags(plan, overlay),
+        "road_ratio": overlay.road_ratios,
+        "canal_ratio": overlay.canal_ratios,
+        "outside_ratio": overlay.outside_ratios,
+        "canal_distance_m": distances.canal_distances_m,
+        "content_hash": content_hashes,
+        **_make_shape_columns(plan.old_parcels),
+    }
+    insert_columns(connection, "old_parcels", columns)
+    insert_cells(connection, "old_parcel_cells", plan.old_parcels.geometries)
+
+
+def write_new_parcels(connection: sqlite3.Connection, plan: Plan) -> None:
+    records = plan.new_parcels.records
+    columns: Columns = {
+        "neighbourhood_id": [
+            record.neighbourhood and make_neighbourhood_id(record.neighbourhood)
+            for record in records
+        ],
+        "block": [record.block if record.block or record.parcel else None for record in records],
+        "parcel": [record.parcel or None for record in records],
+        "zoning_type_id": [record.zoning_type for record in records],
+        **{name: map(attrgetter(name), records) for name in _COPIED_NEW_PARCEL_FIELDS},
+        **_make_shape_columns(plan.new_parcels),
+    }
+    insert_columns(connection, "new_parcels", columns)
+    insert_cells(connection, "new_parcel_cells", plan.new_parcels.geometries)
+
+
+def write_parcel_links(
+    connection: sqlite3.Connection, plan: Plan, overlay: Overlay, distances: Distances
+) -> None:
+    allocation_rows = [
+        (*allocation, distance_m)
+        for allocation, distance_m in zip(
+            plan.allocations, distances.moved_distances_m, strict=True
+        )
+    ]
+    links: dict[str, Sequence[tuple[float, ...]]] = {
+        "overlaps": overlay.overlaps,
+        "allocations": allocation_rows,
+        "nearest_facilities": distances.nearest_facilities,
+    }
+    for table, rows in links.items():
+        # The first two items of each row are layer indices, which become row ids.
+        insert_rows(connection, table, ((row[0] + 1, row[1] + 1, *row[2:]) for row in rows))
+
+
+def _list_article18_flags(plan: Plan, overlay: Overlay) -> list[bool]:
+    """Add the old parcels whose overlaps are mainly with Article 18 new parcels."""
+    balances = [0.0] * len(plan.old_parcels)
+    for old_index, new_index, ratio in overlay.overlaps:
+        balances[old_index] += ratio if plan.new_parcels.records[new_index].article18 else -ratio
+    return [
+        record.article18 or balance > 0
+        for record, balance in zip(plan.old_parcels.records, balances, strict=True)
+    ]
+
+
+def _make_shape_columns(layer: Layer[ParcelT]) -> Columns:
+    west, south, east, north = shapely.bounds(layer.geometries).T.tolist()
+    return {
+        "area_m2": list_areas(layer),
+        "label_longitude": [longitude for longitude, _ in layer.label_coordinates],
+        "label_latitude": [latitude for _, latitude in layer.label_coordinates],
+        "west": west,
+        "south": south,
+        "east": east,
+        "north": north,
+        "geometry": layer.geojson,
+    }
