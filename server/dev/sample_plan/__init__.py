@@ -1,0 +1,1 @@
+"""Seeded generator of the sample plan. Coordinates are metres in EPSG:5254."""
