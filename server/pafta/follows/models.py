@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Field, SQLModel, UniqueConstraint
+
+from pafta.clock import get_current_time
+
+
+class Follow(SQLModel, table=True):
+    __tablename__ = "follows"
+    __table_args__ = (UniqueConstraint("account_id", "old_parcel_id"),)
+
+    id: int = Field(default=None, primary_key=True)
+    account_id: UUID = Field(foreign_key="accounts.id", ondelete="CASCADE")
+    old_parcel_id: str
+    plan_version_seen: str
+    # The plan that the next publication is compared with: the later of the version that the user
+    # has seen and the last one that alerts were computed for. None before the first publication.
+    baseline_plan_id: int | None = Field(foreign_key="plans.id")
+    created_at: datetime = Field(default_factory=get_current_time)
