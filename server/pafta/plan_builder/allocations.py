@@ -6,9 +6,9 @@ from typing import NamedTuple
 
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
-from pafta.plan_builder.parcels import ParcelT, index_by_number, list_areas
+from pafta.plan_builder.parcels import index_by_number, list_areas
 from pafta.plan_builder.problems import Location, ProblemLog
-from pafta.plan_builder.records import AllocationRecord, NewParcelRecord, OldParcelRecord
+from pafta.plan_builder.records import AllocationRecord, NewParcelRecord, OldParcelRecord, ParcelT
 from pafta.plan_builder.values import resolve_area
 
 # An allocation can be a small share of a parcel, so its area is only loosely predictable.
@@ -36,9 +36,9 @@ def load_allocations(
         old_index = old_indices.get(record.old_number)
         new_index = new_indices.get(record.new_number)
         if old_index is None:
-            reader.log.add_error(location, f"unknown old parcel {record.old_number}")
+            reader.log.add_error(location, f"unknown or invalid old parcel {record.old_number}")
         if new_index is None:
-            reader.log.add_error(location, f"unknown new parcel {record.new_number}")
+            reader.log.add_error(location, f"unknown or invalid new parcel {record.new_number}")
         if old_index is None or new_index is None:
             continue
         reference_m2 = min(old_areas[old_index], new_areas[new_index])

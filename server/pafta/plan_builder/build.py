@@ -12,6 +12,7 @@ from pafta.plan_builder.content_hashes import compute_content_hashes
 from pafta.plan_builder.distances import measure_distances
 from pafta.plan_builder.metadata_tables import write_metadata
 from pafta.plan_builder.overlay import Overlay, compute_overlay
+from pafta.plan_builder.overlay_check import check_overlay
 from pafta.plan_builder.parcel_tables import (
     write_new_parcels,
     write_old_parcels,
@@ -68,6 +69,7 @@ def build_package(
         plan.plan_areas.metric_geometries,
         plan.canal.metric_geometries[:1],
     )
+    check_overlay(plan, overlay, log)
     log.raise_for_errors()
 
     report_progress("Writing the package")

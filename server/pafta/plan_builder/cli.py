@@ -7,6 +7,7 @@ import typer
 
 from pafta.plan_builder.build import BuildSummary, build_package
 from pafta.plan_builder.problems import SourceError, format_problems
+from pafta.plan_builder.source_files import SOURCE_SUFFIXES
 
 
 def build_plan(
@@ -16,6 +17,10 @@ def build_plan(
     ],
 ) -> None:
     """Build a plan package from the GIS files that a manifest names."""
+    if output_path.suffix.lower() in (*SOURCE_SUFFIXES, ".toml"):
+        raise typer.BadParameter(
+            f"{output_path} would replace a source file", param_hint="--output"
+        )
     try:
         summary = build_package(manifest_path, output_path, lambda step: typer.echo(step, err=True))
     except SourceError as error:

@@ -5,9 +5,9 @@ import shapely
 
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
-from pafta.plan_builder.parcels import ParcelT, index_by_number
+from pafta.plan_builder.parcels import index_by_number
 from pafta.plan_builder.problems import Location
-from pafta.plan_builder.records import make_parcel_number
+from pafta.plan_builder.records import ParcelT, make_parcel_number
 
 
 def check_control_points(reader: LayerReader, layer_name: str, parcels: Layer[ParcelT]) -> None:
@@ -16,7 +16,8 @@ def check_control_points(reader: LayerReader, layer_name: str, parcels: Layer[Pa
         if point.layer != layer_name or not parcels:
             continue
         location = Location(reader.manifest_path.name, f"control point {ordinal}")
-        subject, polygons = layer_name, parcels.metric_geometries
+        subject: str = layer_name
+        polygons = parcels.metric_geometries
         if point.neighbourhood is not None and point.parcel is not None:
             number = make_parcel_number(point.neighbourhood, point.block, point.parcel)
             index = index_by_number(parcels).get(number)

@@ -29,7 +29,7 @@ FIELD_ALIASES = {
     "new_parcel": ("YeniParsel",),
     "allocated_area_m2": ("TahsisAlanı",),
 }
-# PlanGML marks an unrestricted right in a second column: EmsalKaksTip = "Serbest".
+# PlanGML qualifies a right in a second column: EmsalKaksTip is Deger, Serbest or GecerliDegil.
 QUALIFIER_SUFFIX = "tip"
 QUALIFIED_FIELDS = ("far", "coverage", "max_height_m", "storey_count")
 SHAPEFILE_NAME_LENGTH = 10

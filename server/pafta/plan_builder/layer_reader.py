@@ -1,7 +1,6 @@
 """Reads the layers that a manifest names."""
 
 import itertools
-import os
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -45,7 +44,7 @@ class LayerReader:
         error_count = len(self.log.errors)
         parts = []
         for path in self._list_files(source, record_type, bool(dimensions)):
-            file_name = os.path.relpath(path, self.manifest_path.parent)
+            file_name = str(source.path / path.relative_to(self.manifest_path.parent / source.path))
             try:
                 for table in read_tables(path, source, record_type, bool(dimensions)):
                     parts.append(

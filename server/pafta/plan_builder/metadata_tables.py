@@ -7,7 +7,9 @@ import numpy as np
 import shapely
 
 from pafta.plan_builder.geometry import COORDINATE_DECIMALS
+from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.plan import Plan
+from pafta.plan_builder.records import ParcelT
 from pafta.plan_builder.sql import CELL_SIZE_DEGREES, insert_rows, serialize_names
 from pafta.plan_package.identifiers import NO_BLOCK, compute_checksum, make_neighbourhood_id
 
@@ -61,20 +63,25 @@ def _make_neighbourhood_rows(plan: Plan) -> list[tuple[object, ...]]:
         for record in plan.old_parcels.records
         if record.block == NO_BLOCK
     }
-    positions = {}
-    for layer in (plan.new_parcels, plan.old_parcels):
-        indices_by_id = defaultdict(list)
-        for index, record in enumerate(layer.records):
-            indices_by_id[make_neighbourhood_id(record.neighbourhood or "")].append(index)
-        for neighbourhood_id, indices in indices_by_id.items():
-            positions[neighbourhood_id] = (
-                *_find_central_point([layer.label_coordinates[index] for index in indices]),
-                *shapely.total_bounds(layer.geometries[indices]).tolist(),
-            )
+    positions = _locate_neighbourhoods(plan.new_parcels) | _locate_neighbourhoods(plan.old_parcels)
     return [
         (key, serialize_names(names), key in blockless_ids, *positions[key])
         for key, names in plan.neighbourhood_names.items()
     ]
+
+
+def _locate_neighbourhoods(layer: Layer[ParcelT]) -> dict[str, list[float]]:
+    """Return the label point followed by the bounds, for each neighbourhood id."""
+    indices_by_id: dict[str, list[int]] = defaultdict(list)
+    for index, record in enumerate(layer.records):
+        indices_by_id[make_neighbourhood_id(record.neighbourhood or "")].append(index)
+    positions = {}
+    for neighbourhood_id, indices in indices_by_id.items():
+        label = _find_central_point([layer.label_coordinates[index] for index in indices])
+        positions[neighbourhood_id] = (
+            label + shapely.total_bounds(layer.geometries[indices]).tolist()
+        )
+    return positions
 
 
 def _find_central_point(coordinates: list[list[float]]) -> list[float]:

@@ -5,7 +5,12 @@ from collections import defaultdict
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
 from pafta.plan_builder.problems import Location
-from pafta.plan_builder.records import NeighbourhoodRecord, NewParcelRecord, OldParcelRecord
+from pafta.plan_builder.records import (
+    NeighbourhoodRecord,
+    NewParcelRecord,
+    OldParcelRecord,
+    ParcelT,
+)
 from pafta.plan_package.identifiers import make_neighbourhood_id
 
 _TURKISH_LOWERCASE = str.maketrans("Iİ", "ıi")
@@ -20,11 +25,7 @@ def load_neighbourhood_names(
         make_neighbourhood_id(record.name_tr): record.names
         for record in reader.read_layer(source, NeighbourhoodRecord).records
     }
-    first_locations: dict[str, Location] = {}
-    for layer in (old_parcels, new_parcels):
-        for record, location in zip(layer.records, layer.locations, strict=True):
-            if record.neighbourhood is not None:
-                first_locations.setdefault(record.neighbourhood, location)
+    first_locations = _locate_spellings(new_parcels) | _locate_spellings(old_parcels)
 
     spellings_by_id = defaultdict(list)
     for spelling, location in first_locations.items():
@@ -41,6 +42,14 @@ def load_neighbourhood_names(
         name_tr = choose_spelling([names["tr"]] if names else spellings)
         names_by_id[neighbourhood_id] = {**names, "tr": name_tr}
     return names_by_id
+
+
+def _locate_spellings(layer: Layer[ParcelT]) -> dict[str, Location]:
+    locations: dict[str, Location] = {}
+    for record, location in zip(layer.records, layer.locations, strict=True):
+        if record.neighbourhood is not None:
+            locations.setdefault(record.neighbourhood, location)
+    return locations
 
 
 def choose_spelling(spellings: list[str]) -> str:

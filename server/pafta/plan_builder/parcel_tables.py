@@ -9,8 +9,9 @@ import shapely
 from pafta.plan_builder.distances import Distances
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.overlay import Overlay
-from pafta.plan_builder.parcels import ParcelT, list_areas
+from pafta.plan_builder.parcels import list_areas
 from pafta.plan_builder.plan import Plan
+from pafta.plan_builder.records import ParcelT
 from pafta.plan_builder.sql import Columns, insert_cells, insert_columns, insert_rows
 from pafta.plan_package.identifiers import make_neighbourhood_id, make_old_parcel_id
 

@@ -1,20 +1,15 @@
 """Loads old and new parcels: unique, with resolved areas, in an order that ignores the source's."""
 
-from collections import defaultdict
-from collections.abc import Hashable
-from typing import TypeVar
-
 import shapely
 
+from pafta.plan_builder.duplicates import find_unique_indices
 from pafta.plan_builder.geometry import POLYGON_DIMENSION
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
 from pafta.plan_builder.problems import ProblemLog
-from pafta.plan_builder.records import NewParcelRecord, OldParcelRecord, ParcelNumber
+from pafta.plan_builder.records import NewParcelRecord, OldParcelRecord, ParcelNumber, ParcelT
 from pafta.plan_builder.values import resolve_area
 from pafta.plan_builder.zoning_types import Legend
-
-ParcelT = TypeVar("ParcelT", OldParcelRecord, NewParcelRecord)
 
 MAX_AREA_FACTOR = 2
 
@@ -22,7 +17,7 @@ MAX_AREA_FACTOR = 2
 def load_old_parcels(reader: LayerReader) -> Layer[OldParcelRecord]:
     layer = reader.read_layer(reader.manifest.old_parcels, OldParcelRecord, (POLYGON_DIMENSION,))
     _resolve_areas(layer, reader.log)
-    indices = _find_unique_indices(layer, reader.log)
+    indices = find_unique_indices(layer, reader.log)
     return layer.select(sorted(indices, key=lambda index: layer.records[index].number))
 
 
@@ -36,7 +31,7 @@ def load_new_parcels(reader: LayerReader, legend: Legend) -> Layer[NewParcelReco
                 location, f"zoning_type = {record.zoning_type!r} is missing from {legend.name}"
             )
     _resolve_areas(layer, reader.log)
-    indices = _find_unique_indices(layer, reader.log)
+    indices = find_unique_indices(layer, reader.log)
     shapes = shapely.to_wkb(layer.geometries)
     return layer.select(
         sorted(indices, key=lambda index: (layer.records[index].number or (), shapes[index]))
@@ -48,15 +43,10 @@ def index_by_number(layer: Layer[ParcelT]) -> dict[ParcelNumber, int]:
     return {number: index for index, number in enumerate(numbers) if number}
 
 
-def get_stated_area(record: OldParcelRecord | NewParcelRecord) -> float | None:
-    """Return the source's area in m² for a loaded parcel, which has one candidate at most."""
-    return record.area_m2[0] if record.area_m2 else None
-
-
 def list_areas(layer: Layer[ParcelT]) -> list[float]:
     """Return each parcel's stated area in m², or else the area of its polygon."""
     return [
-        get_stated_area(record) or round(polygon_area, 2)
+        record.stated_area_m2 or round(polygon_area, 2)
         for record, polygon_area in zip(layer.records, layer.areas_m2, strict=True)
     ]
 
@@ -76,29 +66,3 @@ def _resolve_areas(layer: Layer[ParcelT], log: ProblemLog) -> None:
         record.area_m2 = (area,)
         if not 1 / MAX_AREA_FACTOR <= area / polygon_area <= MAX_AREA_FACTOR:
             log.add_warning(location, f"area_m2 = {area} but the polygon has {polygon_area:.0f} m²")
-
-
-def _find_unique_indices(layer: Layer[ParcelT], log: ProblemLog) -> list[int]:
-    """Return one index for each parcel number, and for each polygon without a number."""
-    shapes = shapely.to_wkb(layer.geometries)
-    groups: dict[Hashable, list[int]] = defaultdict(list)
-    for index, record in enumerate(layer.records):
-        groups[record.number or shapes[index]].append(index)
-    for first, *others in groups.values():
-        for index in others:
-            location, first_location = layer.locations[index], layer.locations[first]
-            subject = f"parcel {layer.records[index].number or 'without a number'}"
-            if shapes[index] != shapes[first]:
-                log.add_error(location, f"{subject} has a different polygon in {first_location}")
-            elif names := _list_different_fields(layer.records[first], layer.records[index]):
-                log.add_error(location, f"{subject} has a different {names} in {first_location}")
-            else:
-                log.add_repair(location, f"dropped {subject}, a duplicate of {first_location}")
-    return [indices[0] for indices in groups.values()]
-
-
-def _list_different_fields(first: ParcelT, second: ParcelT) -> str:
-    """Compare all fields but the neighbourhood, whose spelling may differ."""
-    return ", ".join(
-        name for name, value in first if name != "neighbourhood" and value != getattr(second, name)
-    )

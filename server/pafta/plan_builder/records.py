@@ -1,6 +1,6 @@
 """The attributes of each source layer. Only the fields declared here can enter a package."""
 
-from typing import Annotated, ClassVar, Literal, NamedTuple
+from typing import Annotated, ClassVar, Literal, NamedTuple, TypeVar
 
 from pydantic import BaseModel, BeforeValidator, Field
 
@@ -17,6 +17,7 @@ PositiveLength = Annotated[float, Field(gt=0), BeforeValidator(values.parse_leng
 Area = Annotated[values.AreaCandidates, BeforeValidator(values.parse_area)]
 OptionalArea = Annotated[values.AreaCandidates | None, BeforeValidator(values.parse_area)]
 Right = Annotated[values.Right, BeforeValidator(values.parse_right)]
+Setback = Annotated[float | None, BeforeValidator(values.parse_setback)]
 Boolean = Annotated[bool, BeforeValidator(values.parse_boolean)]
 Keyword = BeforeValidator(slugify_text)
 
@@ -72,28 +73,35 @@ class CadastralRecord(Record):
         return make_parcel_number(self.neighbourhood, self.block, self.parcel)
 
 
-class OldParcelRecord(CadastralRecord):
+class ParcelRecord(Record):
     area_m2: OptionalArea = None
     article18: Boolean = False
+
+    @property
+    def stated_area_m2(self) -> float | None:
+        """The source's area, once loading has reduced `area_m2` to one candidate."""
+        return self.area_m2[0] if self.area_m2 else None
+
+
+class OldParcelRecord(CadastralRecord, ParcelRecord):
+    pass
 
 
 class RegisterRecord(CadastralRecord):
     area_m2: Area
 
 
-class NewParcelRecord(Record):
+class NewParcelRecord(ParcelRecord):
     zoning_type: TurkishText
     neighbourhood: NeighbourhoodName | None = None
     block: Integer = NO_BLOCK
     parcel: Integer = 0
-    area_m2: OptionalArea = None
     far: Right = None
     coverage: Annotated[values.Right, BeforeValidator(values.parse_coverage)] = None
-    max_height_m: Right = None
+    max_height_m: Annotated[values.Right, BeforeValidator(values.parse_height)] = None
     storey_count: Annotated[values.Right, BeforeValidator(values.parse_storey_count)] = None
-    front_setback_m: Length | None = None
-    side_setback_m: Length | None = None
-    article18: Boolean = False
+    front_setback_m: Setback = None
+    side_setback_m: Setback = None
     plan_note: TurkishText | None = None
 
     @property
@@ -102,6 +110,9 @@ class NewParcelRecord(Record):
         if self.neighbourhood is None or not self.parcel:
             return None
         return make_parcel_number(self.neighbourhood, self.block, self.parcel)
+
+
+ParcelT = TypeVar("ParcelT", OldParcelRecord, NewParcelRecord)
 
 
 class AllocationRecord(Record):

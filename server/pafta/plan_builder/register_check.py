@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
-from pafta.plan_builder.parcels import get_stated_area, index_by_number
+from pafta.plan_builder.parcels import index_by_number
 from pafta.plan_builder.problems import Problem
 from pafta.plan_builder.records import OldParcelRecord, RegisterRecord
 from pafta.plan_builder.values import resolve_area
@@ -43,7 +43,7 @@ def check_register(reader: LayerReader, old_parcels: Layer[OldParcelRecord]) -> 
             )
         compared_areas = {
             "polygon": old_parcels.areas_m2[index],
-            "area_m2": get_stated_area(old_parcels.records[index]) or area,
+            "area_m2": old_parcels.records[index].stated_area_m2 or area,
         }
         differences += [
             Problem(location, f"parcel {number} has {area} m², but its {name} has {other:.2f} m²")

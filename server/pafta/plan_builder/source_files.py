@@ -22,8 +22,10 @@ from pafta.plan_package.identifiers import fold_text
 GEOMETRY_SUFFIXES = (".geojson", ".json", ".gpkg", ".shp", ".kml", ".kmz", ".gml", ".zip")
 DELIMITED_SUFFIXES = (".csv", ".tsv", ".txt")
 SPREADSHEET_SUFFIXES = (".xlsx", ".ods")
+SOURCE_SUFFIXES = (*GEOMETRY_SUFFIXES, *DELIMITED_SUFFIXES, *SPREADSHEET_SUFFIXES)
 DELIMITERS = ",;\t|"
 MAX_TITLE_ROW_COUNT = 30
+TOTAL_LABELS = ("toplam", "geneltoplam", "aratoplam", "total")
 
 Row = dict[str, str]
 
@@ -160,7 +162,7 @@ def _find_header(
 def _read_grid(
     grid: Mapping[str, Sequence[str | None]], source: Source, record_type: type[Record]
 ) -> SourceTable:
-    """Read the rows below the header. Skip empty rows and repeats of the header."""
+    """Read the rows below the header. Skip empty rows, totals and repeats of the header."""
     if not grid:
         raise UnreadableFileError("file is empty")
     header_index, match = _find_header(grid.values(), source, record_type)
@@ -170,12 +172,16 @@ def _read_grid(
     for row_name, cells in body:
         if any(cell and cell.strip() for cell in cells[len(header) :]):
             raise UnreadableFileError(
-                f"{row_name} has more cells than the header; quote values that contain the delimiter"
+                f"{row_name} has more cells than the header; quote values that contain commas"
             )
         row = _make_row([*cells, *[None] * (len(header) - len(cells))], match)
-        if row and cells != header:
+        if row and cells != header and not _is_total_row(cells):
             rows[row_name] = row
     return SourceTable(rows=list(rows.values()), feature_names=list(rows))
+
+
+def _is_total_row(cells: Sequence[str | None]) -> bool:
+    return fold_text(next(filter(None, cells), "")) in TOTAL_LABELS
 
 
 def _validate_match(match: FieldMatch, column_names: Sequence[str | None]) -> None:
@@ -196,6 +202,9 @@ def _make_row(cells: Sequence[object], match: FieldMatch) -> Row:
                 row[field_name] = text
                 break
     for field_name, index in match.qualifier_indices.items():
-        if fold_text(str(cells[index])) == "serbest":
-            row[field_name] = "serbest"
+        qualifier = fold_text(str(cells[index]))
+        if qualifier == "serbest":
+            row[field_name] = qualifier
+        elif qualifier == "gecerlidegil":
+            row.pop(field_name, None)
     return row

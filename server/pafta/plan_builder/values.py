@@ -29,6 +29,8 @@ _GROUPED_DECIMAL = re.compile(
     r"(?P<integer>[1-9][0-9]{0,2}(?P<separator>[., '])[0-9]{3}(?:(?P=separator)[0-9]{3}){0,2})"
     r"(?:(?!(?P=separator))[.,](?P<fraction>[0-9]+))?"
 )
+_LENGTH_UNIT = re.compile(r" ?(m|mt|metre)\.?$", re.IGNORECASE)
+_STOREY_UNIT = re.compile(r" ?kat$", re.IGNORECASE)
 _AREA_UNIT = re.compile(r" ?m[2²]$", re.IGNORECASE)
 # What ı, İ, ş, Ş, ğ and Ğ become when Windows-1254 or UTF-8 is decoded as another encoding.
 _MISDECODED_LETTER = re.compile("[ýÝþÞðÐÃÄÅ\ufffd\x80-\x9f]")
@@ -80,7 +82,12 @@ def parse_decimal(text: str) -> float:
 
 
 def parse_length(text: str) -> float:
-    return parse_decimal(re.sub(r"(?i) ?(m|mt|metre)\.?$", "", text))
+    return parse_decimal(_LENGTH_UNIT.sub("", text))
+
+
+def parse_setback(text: str) -> float | None:
+    """A package has no unrestricted setback, so "Serbest" states no distance."""
+    return None if fold_text(text) in _UNRESTRICTED_WORDS else parse_length(text)
 
 
 def parse_area(text: str) -> AreaCandidates | None:
@@ -112,14 +119,20 @@ def resolve_area(candidates: AreaCandidates, reference_m2: float, max_factor: fl
 
 
 def parse_right(text: str) -> Right:
-    """Parse a building right such as "1,50", "E=1.50", "12,50 m", "4 kat" or "Serbest".
+    """Parse a building right such as "1,50", "E=1.50" or "Serbest".
 
     GIS exports write 0 where nothing is stated, so 0 gives None.
     """
-    value = re.sub(r"(?i)^(e|emsal|kaks|taks|h|hmax|yen[cç]ok) ?[=:] ?| ?kat$", "", text)
+    value = re.sub(r"(?i)^(e|emsal|kaks|taks|h|hmax|yen[cç]ok) ?[=:] ?", "", text)
     if fold_text(value) in _UNRESTRICTED_WORDS:
         return "unrestricted"
-    return parse_length(value) or None
+    return parse_decimal(value) or None
+
+
+def parse_height(text: str) -> Right:
+    if _STOREY_UNIT.search(text):
+        raise ValueError("expected metres; a number of storeys belongs in storey_count")
+    return parse_right(_LENGTH_UNIT.sub("", text))
 
 
 def parse_coverage(text: str) -> Right:
@@ -134,7 +147,7 @@ def parse_coverage(text: str) -> Right:
 
 
 def parse_storey_count(text: str) -> Right:
-    storey_count = parse_right(text)
+    storey_count = parse_right(_STOREY_UNIT.sub("", text))
     if isinstance(storey_count, float) and not storey_count.is_integer():
         raise ValueError("expected a whole number of storeys")
     return storey_count
