@@ -1,0 +1,148 @@
+import { Color, DirectionalLight, MathUtils, Vector3 } from 'three';
+
+import type { SunPosition } from '../../src/domain/scene/sun';
+import type { CameraPose } from '../core/cameraRig';
+import { REFLECTED_LAYER } from '../core/scenery';
+import { uniforms } from '../materials/uniforms';
+
+type Rgb = [number, number, number];
+
+const COLOR_NAMES = [
+  'lightColor',
+  'ambientColor',
+  'zenithColor',
+  'horizonColor',
+  'sunGlowColor',
+] as const;
+
+type Keyframe = { altitudeDegrees: number } & Record<(typeof COLOR_NAMES)[number], Rgb>;
+
+/** The light by the sun's altitude. Direct light is zero where the moon takes over. */
+const KEYFRAMES: Keyframe[] = [
+  {
+    altitudeDegrees: -16,
+    lightColor: [0.05, 0.07, 0.125],
+    ambientColor: [0.04, 0.058, 0.115],
+    zenithColor: [0.005, 0.009, 0.03],
+    horizonColor: [0.03, 0.04, 0.08],
+    sunGlowColor: [0, 0, 0],
+  },
+  {
+    altitudeDegrees: -8,
+    lightColor: [0.04, 0.055, 0.1],
+    ambientColor: [0.055, 0.075, 0.16],
+    zenithColor: [0.008, 0.018, 0.07],
+    horizonColor: [0.042, 0.056, 0.13],
+    sunGlowColor: [0.13, 0.045, 0.035],
+  },
+  {
+    altitudeDegrees: -2,
+    lightColor: [0, 0, 0],
+    ambientColor: [0.22, 0.22, 0.36],
+    zenithColor: [0.04, 0.075, 0.23],
+    horizonColor: [0.26, 0.2, 0.3],
+    sunGlowColor: [0.95, 0.26, 0.04],
+  },
+  {
+    altitudeDegrees: 2,
+    lightColor: [1.9, 0.72, 0.24],
+    ambientColor: [0.34, 0.33, 0.46],
+    zenithColor: [0.08, 0.15, 0.38],
+    horizonColor: [0.5, 0.37, 0.38],
+    sunGlowColor: [1.4, 0.42, 0.04],
+  },
+  {
+    altitudeDegrees: 9,
+    lightColor: [2.6, 1.55, 0.72],
+    ambientColor: [0.4, 0.43, 0.56],
+    zenithColor: [0.1, 0.23, 0.56],
+    horizonColor: [0.62, 0.55, 0.55],
+    sunGlowColor: [1.1, 0.5, 0.08],
+  },
+  {
+    altitudeDegrees: 28,
+    lightColor: [1.85, 1.66, 1.36],
+    ambientColor: [0.38, 0.47, 0.64],
+    zenithColor: [0.09, 0.27, 0.78],
+    horizonColor: [0.56, 0.72, 0.95],
+    sunGlowColor: [0.4, 0.3, 0.16],
+  },
+];
+
+const MOON_TAKEOVER_DEGREES = -2;
+/** The moon is decorative: it keeps one position in the south-east. */
+const MOON: SunPosition = { azimuthDegrees: 140, altitudeDegrees: 32 };
+const MIN_LIGHT_ALTITUDE_DEGREES = 1.5;
+const SHADOW_MAP_SIZE = 2048;
+const LIGHT_DISTANCE_M = 1500;
+
+function getDirection({ azimuthDegrees, altitudeDegrees }: SunPosition): Vector3 {
+  const polarAngle = MathUtils.degToRad(90 - altitudeDegrees);
+  return new Vector3().setFromSphericalCoords(
+    1,
+    polarAngle,
+    MathUtils.degToRad(180 - azimuthDegrees),
+  );
+}
+
+function applyKeyframes(altitudeDegrees: number): void {
+  KEYFRAMES.forEach((keyframe, index) => {
+    const previousDegrees = KEYFRAMES[index - 1]?.altitudeDegrees;
+    const weight =
+      previousDegrees === undefined
+        ? 1
+        : MathUtils.smoothstep(altitudeDegrees, previousDegrees, keyframe.altitudeDegrees);
+    for (const name of COLOR_NAMES) uniforms[name].value.lerp(new Color(...keyframe[name]), weight);
+  });
+}
+
+/** Sets the light and sky uniforms from the sun's position, and owns the shadow map. */
+export class Daylight {
+  readonly light = new DirectionalLight();
+  private shadowKey = '';
+
+  constructor() {
+    this.light.castShadow = true;
+    this.light.layers.enable(REFLECTED_LAYER);
+    this.light.shadow.mapSize.setScalar(SHADOW_MAP_SIZE);
+    this.light.shadow.radius = 1.6;
+    this.light.shadow.bias = -0.00004;
+  }
+
+  setSun(sun: SunPosition): void {
+    const altitudeDegrees = Math.max(sun.altitudeDegrees, MIN_LIGHT_ALTITUDE_DEGREES);
+    const source = sun.altitudeDegrees < MOON_TAKEOVER_DEGREES ? MOON : { ...sun, altitudeDegrees };
+    uniforms.sunDirection.value.copy(getDirection(sun));
+    uniforms.lightDirection.value.copy(getDirection(source));
+    uniforms.night.value = 1 - MathUtils.smoothstep(sun.altitudeDegrees, -6, 2);
+    applyKeyframes(sun.altitudeDegrees);
+  }
+
+  invalidateShadows(): void {
+    this.shadowKey = '';
+  }
+
+  /** Fits the shadow map around the camera's target. Returns true if it must be redrawn. */
+  fitShadows({ target, distanceM }: CameraPose): boolean {
+    // Coarse steps let an orbit, and most of a pan or a pinch, reuse the map.
+    const radiusM = MathUtils.clamp(
+      1.5 ** Math.ceil(Math.log(2 * distanceM) / Math.log(1.5)),
+      190,
+      1000,
+    );
+    const stepM = radiusM / 8;
+    const center = target.clone().divideScalar(stepM).round().multiplyScalar(stepM).setY(0);
+    const direction = uniforms.lightDirection.value;
+    const key = [radiusM, ...center, ...direction].join();
+    if (key === this.shadowKey) return false;
+    this.shadowKey = key;
+
+    const { position, shadow } = this.light;
+    this.light.target.position.copy(center);
+    position.copy(center).addScaledVector(direction, LIGHT_DISTANCE_M);
+    const extent = { left: -radiusM, right: radiusM, bottom: -radiusM, top: radiusM };
+    Object.assign(shadow.camera, extent, { far: 2 * LIGHT_DISTANCE_M }).updateProjectionMatrix();
+    shadow.normalBias = (4 * radiusM) / SHADOW_MAP_SIZE;
+    return true;
+  }
+}
