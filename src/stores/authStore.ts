@@ -1,0 +1,149 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Services } from '../platform/services';
+import { type CallApi, createCallApi } from '../services/api/client';
+import { hasErrorCode } from '../services/api/errors';
+import {
+  readStoredSession,
+  serializeSession,
+  type Session,
+  SIGNED_OUT,
+  type StoredSession,
+} from '../services/storedSession';
+
+/** Secure storage suits values of about 2 KB at most. */
+const MAX_TOKENS_TO_REVOKE = 3;
+
+export type SignOutReason = 'requested' | 'expired' | 'deleted';
+
+export interface AuthState extends StoredSession {
+  /** Why the last session ended. It is null while there is a session, and after a restart. */
+  signOutReason: SignOutReason | null;
+  load(): Promise<void>;
+  /** Calls the API as the current session, if any. A 401 ends that session. */
+  callApi: CallApi;
+  signIn(session: Session): Promise<void>;
+  /** Works offline. Rejects only if the device's storage fails. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Ends the session of `token`, which the server has rejected. The wallet is kept. */
+  expireToken(token: string): Promise<void>;
+  /** Tells the server of sign-outs that happened offline. Never rejects. */
+  revokeTokens(): Promise<void>;
+  /**
+   * Runs `task` before each requested sign-out or deletion, while the token is still valid. Its
+   * failure is ignored. Returns a function that removes the task.
+   */
+  addBeforeSignOutTask(task: () => Promise<unknown>): () => void;
+}
+
+export type AuthStore = StoreApi<AuthState>;
+
+interface WalletBinding {
+  bindAccount(accountId: string): Promise<unknown>;
+  releaseAccount(): Promise<unknown>;
+  forgetAccount(): Promise<unknown>;
+}
+
+interface AuthDependencies {
+  services: Pick<Services, 'config' | 'tokenStorage'>;
+  wallet: { getState(): WalletBinding };
+}
+
+export function createAuthStore({ services, wallet }: AuthDependencies): AuthStore {
+  const { config, tokenStorage } = services;
+  const writeMutex = new Mutex();
+  const beforeSignOutTasks = new Set<() => Promise<unknown>>();
+
+  const runBeforeSignOutTasks = () =>
+    Promise.allSettled([...beforeSignOutTasks].map(async (task) => task()));
+
+  return createStore<AuthState>((set, get) => {
+    const writeChanges = (changes: Partial<StoredSession>) =>
+      tokenStorage.write(serializeSession({ ...get(), ...changes }));
+
+    /** For a token that is already void: if the write fails, the next start receives a 401. */
+    async function discardSession(signOutReason: SignOutReason): Promise<void> {
+      set({ session: null, signOutReason });
+      await writeChanges({}).catch(() => undefined);
+    }
+
+    async function revokeToken(token: string): Promise<void> {
+      try {
+        await createCallApi(config.apiBaseUrl, token)((client) => client.POST('/auth/sign-out'));
+      } catch (error) {
+        if (!hasErrorCode(error, 'unauthorized')) throw error;
+      }
+      await writeMutex.runExclusive(() => {
+        set({ tokensToRevoke: get().tokensToRevoke.filter((other) => other !== token) });
+        return writeChanges({});
+      });
+    }
+
+    return {
+      ...SIGNED_OUT,
+      signOutReason: null,
+
+      load: () =>
+        writeMutex.runExclusive(async () => {
+          const stored = await readStoredSession(tokenStorage);
+          if (stored.session) await wallet.getState().bindAccount(stored.session.accountId);
+          set(stored);
+        }),
+
+      async callApi(request) {
+        const token = get().session?.token;
+        try {
+          return await createCallApi(config.apiBaseUrl, token)(request);
+        } catch (error) {
+          if (token && hasErrorCode(error, 'unauthorized')) await get().expireToken(token);
+          throw error;
+        }
+      },
+
+      signIn: (session) =>
+        writeMutex.runExclusive(async () => {
+          await writeChanges({ session });
+          await wallet.getState().bindAccount(session.accountId);
+          set({ session, signOutReason: null });
+        }),
+
+      async signOut() {
+        await runBeforeSignOutTasks();
+        await writeMutex.runExclusive(async () => {
+          const { session, tokensToRevoke } = get();
+          const tokens = session ? [...tokensToRevoke, session.token] : tokensToRevoke;
+          const changes = { session: null, tokensToRevoke: tokens.slice(-MAX_TOKENS_TO_REVOKE) };
+          await writeChanges(changes);
+          await wallet.getState().releaseAccount();
+          set({ ...changes, signOutReason: 'requested' });
+        });
+        await get().revokeTokens();
+      },
+
+      async deleteAccount() {
+        await runBeforeSignOutTasks();
+        await get().callApi((client) => client.DELETE('/account'));
+        await writeMutex.runExclusive(async () => {
+          await discardSession('deleted');
+          await wallet.getState().forgetAccount();
+        });
+      },
+
+      expireToken: (token) =>
+        writeMutex.runExclusive(async () => {
+          if (get().session?.token === token) await discardSession('expired');
+        }),
+
+      async revokeTokens() {
+        await Promise.allSettled(get().tokensToRevoke.map(revokeToken));
+      },
+
+      addBeforeSignOutTask(task) {
+        beforeSignOutTasks.add(task);
+        return () => void beforeSignOutTasks.delete(task);
+      },
+    };
+  });
+}
