@@ -5,13 +5,32 @@ import shapely
 
 from dev.sample_plan.model import Allocation, NewParcel, OldParcel
 from dev.sample_plan.neighbourhoods import ARTICLE18_NEIGHBOURHOODS
+from dev.sample_plan.zoning_types import Zoning
 
 DEDUCTION_RATIO = 0.45
 MIN_SHARE_M2 = 100
+RURAL_ZONINGS = {Zoning.AFFORESTATION, Zoning.FOREST, Zoning.AGRICULTURAL}
 
 
 def compute_entitlement(parcel: OldParcel) -> float:
     return round(parcel.deed_area_m2 * (1 - DEDUCTION_RATIO), 2)
+
+
+def mark_article18_parcels(old_parcels: list[OldParcel], new_parcels: list[NewParcel]) -> None:
+    """Mark the urban land that lies wholly on the cadastre of the Article 18 neighbourhoods."""
+    other_cadastre = shapely.STRtree(
+        [
+            parcel.geometry
+            for parcel in old_parcels
+            if parcel.neighbourhood not in ARTICLE18_NEIGHBOURHOODS
+        ]
+    )
+    for parcel in new_parcels:
+        parcel.is_article18 = (
+            parcel.block.neighbourhood in ARTICLE18_NEIGHBOURHOODS
+            and parcel.zoning not in RURAL_ZONINGS
+            and not other_cadastre.query(parcel.geometry, predicate="intersects").size
+        )
 
 
 def create_allocations(

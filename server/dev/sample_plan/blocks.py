@@ -20,7 +20,7 @@ MIN_BUILDABLE_AREA_M2 = 1500
 MIN_FACILITY_BLOCK_AREA_M2 = 6000
 
 # A stream valley runs inland from each of these stations and stays green.
-VALLEY_STATIONS = (5_000, 8_300, 11_700, 16_100, 21_300)
+VALLEY_STATIONS = (8_300, 11_700, 16_100, 21_300)
 VALLEYS = shapely.multilinestrings(
     [
         canal.create_line(

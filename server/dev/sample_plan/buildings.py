@@ -6,15 +6,17 @@ from random import Random
 from dev.sample_plan.facilities import FACILITY_TYPES
 from dev.sample_plan.geometry import Rectangle, fit_rectangle
 from dev.sample_plan.model import Building, NewParcel
+from dev.sample_plan.zoning_types import Zoning
 
 STOREY_HEIGHT_M = 3
 PLINTH_HEIGHT_M = 0.5
 HALL_STOREY_HEIGHT_M = 6
 MIN_WIDTH_M = 7
+OUTSKIRTS_VACANCY_RATIO = 0.45
 
 
 def create_building(parcel: NewParcel) -> Building | None:
-    """Return None for a facility, an unbuildable zoning or a parcel too narrow to build on."""
+    """Return None for a facility, and for an unbuildable, too narrow or vacant parcel."""
     rights = parcel.rights
     if parcel.zoning in FACILITY_TYPES or not (
         rights.far and rights.coverage and rights.front_setback_m
@@ -25,6 +27,9 @@ def create_building(parcel: NewParcel) -> Building | None:
     if envelope.area < MIN_WIDTH_M**2:
         return None
     random = Random(round(parcel.area_m2 * 100))
+    is_outskirts = parcel.block.density == 0 and parcel.zoning is Zoning.RESIDENTIAL
+    if is_outskirts and random.random() < OUTSKIRTS_VACANCY_RATIO:
+        return None
     storey_count, height_m = choose_height(parcel, random)
     max_footprint_area = parcel.geometry.area * min(rights.coverage, rights.far / storey_count)
     bounds, center = fit_rectangle(envelope), envelope.centroid

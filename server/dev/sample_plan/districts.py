@@ -22,20 +22,38 @@ from dev.sample_plan.zoning_types import Zoning
 
 # Districts with a special use, by a (station, offset) inside them.
 SPECIAL_DISTRICTS = {
-    (16_000, 1_000): Zoning.UNIVERSITY,
-    (17_000, 1_000): Zoning.AFFORESTATION,
-    (8_200, 1_000): Zoning.PARK,
-    (17_000, -3_000): Zoning.AGRICULTURAL,
-    (18_200, -3_000): Zoning.AGRICULTURAL,
-    (18_200, -3_900): Zoning.AGRICULTURAL,
+    (2_700, 1_000): Zoning.AFFORESTATION,
     (3_800, 2_000): Zoning.AGRICULTURAL,
     (4_900, 2_000): Zoning.AGRICULTURAL,
-    (2_700, -1_000): Zoning.AFFORESTATION,
-    (2_700, 1_000): Zoning.AFFORESTATION,
-    (25_800, -1_000): Zoning.AFFORESTATION,
-    (24_700, -1_000): Zoning.INDUSTRIAL,
+    (7_100, 2_900): Zoning.FOREST,
+    (7_100, 3_900): Zoning.FOREST,
+    (8_200, 2_900): Zoning.FOREST,
+    (8_200, 3_900): Zoning.FOREST,
+    (12_600, 2_000): Zoning.AFFORESTATION,
+    (8_200, -2_000): Zoning.INDUSTRIAL,
+    (20_300, 2_000): Zoning.LOGISTICS,
+    (21_400, 2_000): Zoning.LOGISTICS,
+    (21_400, -2_000): Zoning.FOREST,
+    (16_000, 1_000): Zoning.UNIVERSITY,
+    (16_000, 2_000): Zoning.AFFORESTATION,
+    (17_000, 2_000): Zoning.AFFORESTATION,
+    (16_000, -2_900): Zoning.AFFORESTATION,
+    (17_000, -2_900): Zoning.AGRICULTURAL,
+    (17_000, -3_900): Zoning.AGRICULTURAL,
+    (18_200, -3_900): Zoning.AGRICULTURAL,
     (23_600, 2_000): Zoning.INDUSTRIAL,
+    (24_700, -1_000): Zoning.INDUSTRIAL,
+    (25_800, -1_000): Zoning.AFFORESTATION,
 }
+# Only the large plan reaches beyond this offset. There, each group of districts draws a zoning.
+HINTERLAND_OFFSET_M = 7_000
+HINTERLAND_GROUP_SIZE_M = 3_300
+HINTERLAND_ZONINGS = (
+    *[Zoning.RESIDENTIAL] * 7,
+    Zoning.FOREST,
+    Zoning.AGRICULTURAL,
+    Zoning.INDUSTRIAL,
+)
 
 
 @dataclass(frozen=True)
@@ -91,4 +109,7 @@ def choose_zoning(
         return Zoning.LOGISTICS
     if cell.centroid.distance(CENTERS["Hadımköy"]) < 1100:
         return Zoning.INDUSTRIAL
+    if abs(offsets[0]) > HINTERLAND_OFFSET_M:
+        group = (stations[0] // HINTERLAND_GROUP_SIZE_M, offsets[0] // HINTERLAND_GROUP_SIZE_M)
+        return Random(f"hinterland {group}").choice(HINTERLAND_ZONINGS)
     return Zoning.RESIDENTIAL

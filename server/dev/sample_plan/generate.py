@@ -5,7 +5,7 @@ from datetime import date
 import shapely
 from shapely.geometry.base import BaseGeometry
 
-from dev.sample_plan.allocations import create_allocations
+from dev.sample_plan.allocations import create_allocations, mark_article18_parcels
 from dev.sample_plan.blocks import create_blocks, number_blocks
 from dev.sample_plan.bridges import create_bridges
 from dev.sample_plan.buildings import create_building
@@ -43,6 +43,7 @@ def generate_plan(variant: Variant) -> Plan:
     insert_relocated_parcel(editor, relocation_target)
     mark_showcase_parcels(editor, outline)
     register_old_parcels(old_parcels)
+    mark_article18_parcels(old_parcels, new_parcels)
     reserved = create_showcase_allocations(editor, relocation_target)
 
     plan = Plan(

@@ -45,7 +45,8 @@ class Rectangle:
         """Convert (along, across) metres from the centre to plan coordinates."""
         cosine, sine = math.cos(self.angle), math.sin(self.angle)
         rotation = np.array([[cosine, sine], [-sine, cosine]])
-        return np.asarray(local_points) @ rotation + shapely.get_coordinates(self.center)
+        points: Floats = np.asarray(local_points) @ rotation + shapely.get_coordinates(self.center)
+        return points
 
     def to_polygon(self) -> Polygon:
         x, y = self.length / 2, self.width / 2

@@ -51,7 +51,7 @@ class NewParcel:
     zoning: Zoning
     rights: BuildingRights
     area_m2: float
-    is_article18: bool
+    is_article18: bool = False
 
 
 @dataclass(eq=False)

@@ -4,14 +4,13 @@ from shapely import Polygon
 
 from dev.sample_plan.geometry import fit_rectangle, slice_polygon
 from dev.sample_plan.model import Block, NewParcel
-from dev.sample_plan.neighbourhoods import ARTICLE18_NEIGHBOURHOODS
 from dev.sample_plan.zoning_types import Zoning, get_rights
 
 # A block of any other zoning is a single parcel.
 TARGET_AREA_M2 = {
-    Zoning.RESIDENTIAL: 2000,
+    Zoning.RESIDENTIAL: 2400,
     Zoning.SETTLED_RESIDENTIAL: 1300,
-    Zoning.COMMERCIAL_RESIDENTIAL: 2300,
+    Zoning.COMMERCIAL_RESIDENTIAL: 2500,
     Zoning.COMMERCIAL: 3000,
     Zoning.COMMERCIAL_TOURISM: 4500,
     Zoning.INDUSTRIAL: 5500,
@@ -35,7 +34,6 @@ def create_new_parcels(block: Block) -> list[NewParcel]:
 
 
 def create_new_parcel(block: Block, number: int, polygon: Polygon, zoning: Zoning) -> NewParcel:
-    is_rural = zoning in {Zoning.AFFORESTATION, Zoning.AGRICULTURAL}
     return NewParcel(
         geometry=polygon,
         block=block,
@@ -43,7 +41,6 @@ def create_new_parcel(block: Block, number: int, polygon: Polygon, zoning: Zonin
         zoning=zoning,
         rights=get_rights(zoning, block.density),
         area_m2=round(polygon.area, 2),
-        is_article18=block.neighbourhood in ARTICLE18_NEIGHBOURHOODS and not is_rural,
     )
 
 

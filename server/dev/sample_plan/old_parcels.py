@@ -16,7 +16,7 @@ from dev.sample_plan.showcase import NO_BLOCK, Showcase
 
 TRACT_SPACING_M = 380
 TRACK_WIDTH_M = 5
-FIELD_AREA_M2 = 6300
+FIELD_AREA_M2 = 6500
 VILLAGE_PLOT_AREA_M2 = 2200
 VILLAGE_RADIUS_M = 260
 MIN_AREA_M2 = 120
@@ -54,9 +54,10 @@ def create_tracts(outline: BaseGeometry) -> list[Polygon]:
         )
     cells = get_polygons(shapely.voronoi_polygons(shapely.MultiPoint(sites), ordered=True))
     return [
-        cell.buffer(-TRACK_WIDTH_M / 2, join_style="mitre")
+        tract
         for cell in cells
         if outline.intersects(cell)
+        for tract in get_polygons(cell.buffer(-TRACK_WIDTH_M / 2, join_style="mitre"))
     ]
 
 

@@ -48,7 +48,7 @@ def create_test_outline() -> BaseGeometry:
     crossings = [
         canal.create_area((station - 130, station + 130), (-680, 680)) for station in BRIDGES
     ]
-    baklali = canal.create_area((BAKLALI_STATION - 1250, BAKLALI_STATION + 600), (-900, 0))
+    baklali = canal.create_area((BAKLALI_STATION - 1250, BAKLALI_STATION + 600), (-1300, -150))
     cilingir = canal.create_area((CILINGIR_STATION - 200, CILINGIR_STATION + 200), (-200, 640))
     return shapely.union_all([*sites, *crossings, baklali, cilingir])
 

@@ -20,7 +20,7 @@ DEED_AREA_M2 = 3640
 TARGET_AREA_M2 = 4004
 MOVED_DISTANCE_M = 1200
 ZONINGS = (Zoning.COMMERCIAL_RESIDENTIAL, Zoning.RESIDENTIAL)
-QUADRILATERAL = [(-42.0, -23.5), (43.5, -19.0), (44.0, 19.5), (-43.0, 22.0)]
+QUADRILATERAL = [(-36.0, -25.0), (44.0, -20.5), (45.0, 20.5), (-37.5, 24.0)]
 
 
 def create_target_parcel(new_parcels: list[NewParcel]) -> NewParcel:
@@ -71,17 +71,20 @@ def iterate_sites(editor: ShowcaseEditor, target: NewParcel) -> Iterator[Polygon
             second.geometry, 20
         ):
             continue
-        polygon = create_quadrilateral(first, second)
-        distance = polygon.point_on_surface().distance(target.geometry.point_on_surface())
-        zonings = {overlap.zoning for overlap in editor.find_overlaps(polygon)}
-        if zonings == set(ZONINGS) and abs(distance - MOVED_DISTANCE_M) < 45:
-            yield polygon
+        for tilt_degrees in (8, -8, 4, -4):
+            polygon = create_quadrilateral(first, second, tilt_degrees)
+            distance = polygon.point_on_surface().distance(target.geometry.point_on_surface())
+            zonings = {overlap.zoning for overlap in editor.find_overlaps(polygon)}
+            if zonings == set(ZONINGS) and abs(distance - MOVED_DISTANCE_M) < 45:
+                yield polygon
 
 
-def create_quadrilateral(first: NewParcel, second: NewParcel) -> Polygon:
-    start, end = first.geometry.centroid, second.geometry.centroid
-    angle = math.atan2(end.y - start.y, end.x - start.x) + math.radians(9)
-    frame = Rectangle(shapely.MultiPoint([start, end]).centroid, angle, 0, 0)
+def create_quadrilateral(first: NewParcel, second: NewParcel, tilt_degrees: float) -> Polygon:
+    """Centre the quadrilateral on the street, opposite the middle of second."""
+    axis = shapely.shortest_line(first.geometry, second.geometry.centroid)
+    (start_x, start_y), (end_x, end_y) = axis.coords
+    angle = math.atan2(end_y - start_y, end_x - start_x) + math.radians(tilt_degrees)
+    frame = Rectangle(axis.interpolate(first.geometry.distance(second.geometry) / 2), angle, 0, 0)
     polygon = Polygon(frame.to_world(QUADRILATERAL))
     scale = math.sqrt(DEED_AREA_M2 / polygon.area)
     return affinity.scale(polygon, scale, scale)

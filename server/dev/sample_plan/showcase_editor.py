@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator
 
 import shapely
-from shapely import Point, Polygon
+from shapely import Point
 from shapely.geometry.base import BaseGeometry
 
 from dev.sample_plan.geometry import get_polygons
@@ -22,11 +22,11 @@ class ShowcaseEditor:
         self.new_parcel_tree = shapely.STRtree([parcel.geometry for parcel in new_parcels])
 
     def find_overlaps(self, geometry: BaseGeometry) -> list[NewParcel]:
-        """Return the new parcels that cover more than 5 m2 of geometry, largest overlap first."""
+        """Return the new parcels that cover more than 0.5 m2 of geometry, largest overlap first."""
         parcels = [self.new_parcels[index] for index in self.new_parcel_tree.query(geometry)]
         areas = {parcel: (parcel.geometry & geometry).area for parcel in parcels}
         return sorted(
-            (parcel for parcel in parcels if areas[parcel] > 5), key=lambda parcel: -areas[parcel]
+            (parcel for parcel in parcels if areas[parcel] > 0.5), key=lambda parcel: -areas[parcel]
         )
 
     def iterate_new_parcels(self, showcase: Showcase) -> Iterator[NewParcel]:
@@ -60,7 +60,7 @@ class ShowcaseEditor:
                 return parcel
         raise ValueError(f"No old parcel satisfies the predicate of showcase={showcase.name}")
 
-    def insert(self, showcase: Showcase, polygon: Polygon) -> OldParcel:
+    def insert(self, showcase: Showcase, polygon: BaseGeometry) -> OldParcel:
         """Cut polygon out of the parcels under it and add it as the showcase parcel."""
         is_covered = shapely.intersects(polygon, [parcel.geometry for parcel in self.old_parcels])
         covered = [self.old_parcels[index] for index in is_covered.nonzero()[0]]

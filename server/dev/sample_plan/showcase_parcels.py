@@ -7,7 +7,7 @@ from shapely.ops import substring
 
 from dev.sample_plan import canal
 from dev.sample_plan.allocations import compute_entitlement
-from dev.sample_plan.geometry import fit_rectangle, slice_polygon
+from dev.sample_plan.geometry import fit_rectangle, get_polygons, slice_polygon
 from dev.sample_plan.grid import BOULEVARD_OFFSET_M, CILINGIR_STATION
 from dev.sample_plan.model import Allocation, NewParcel, OldParcel
 from dev.sample_plan.neighbourhoods import CENTERS
@@ -101,7 +101,7 @@ def insert_wide_parcel(editor: ShowcaseEditor) -> None:
         for parcel in editor.iterate_new_parcels(Showcase.MANY_OVERLAPS)
         if parcel.zoning is Zoning.RESIDENTIAL and parcel.block.geometry.area > 9000
     )
-    field = fit_rectangle(host.block.geometry.buffer(30)).to_polygon()
+    field = fit_rectangle(host.block.geometry.buffer(20)).to_polygon()
     editor.insert(Showcase.MANY_OVERLAPS, affinity.rotate(field, 25))
 
 
@@ -112,7 +112,7 @@ def cut_hole(editor: ShowcaseEditor, parcel: OldParcel) -> None:
 
 
 def cut_in_two(editor: ShowcaseEditor, parcel: OldParcel) -> None:
-    polygon = shapely.Polygon(parcel.geometry.boundary)
+    (polygon,) = get_polygons(parcel.geometry)
     first, middle, last = slice_polygon(polygon, fit_rectangle(polygon), [3, 1, 2])
     parcel.geometry = shapely.MultiPolygon([first, last])
     editor.old_parcels.append(OldParcel(middle, parcel.neighbourhood, parcel.tract_index))

@@ -111,5 +111,5 @@ def create_block_polygons(
         for polygon in get_polygons(land)
         for core in get_polygons(polygon.buffer(-CORNER_RADIUS_M, join_style="mitre").simplify(1))
     ]
-    blocks = [core.buffer(CORNER_RADIUS_M, quad_segs=2).simplify(0.6) for core in cores]
+    blocks = [core.buffer(CORNER_RADIUS_M, quad_segs=2).simplify(1) for core in cores]
     return [polygon for block in blocks for polygon in get_polygons(block, MIN_BLOCK_AREA_M2)]

@@ -10,13 +10,14 @@ class Zoning(Enum):
     SETTLED_RESIDENTIAL = ("Yerleşik konut alanı", "#8C541A", "residential")
     COMMERCIAL = ("Ticaret alanı", "#E00021", "commercial")
     COMMERCIAL_RESIDENTIAL = ("Ticaret-konut alanı", "#E3BA45", "mixed")
-    COMMERCIAL_TOURISM = ("Ticaret-turizm alanı", "#FF7300", "tourism")
+    COMMERCIAL_TOURISM = ("Ticaret-turizm alanı", "#FF7300", "mixed")
     INDUSTRIAL = ("Sanayi tesis alanı", "#AA66CD", "industrial")
     LOGISTICS = ("Lojistik tesis alanı", "#C29ED7", "industrial")
     GOVERNMENT = ("Resmi kurum alanı", "#6699CD", "public")
     PARK = ("Park", "#249C22", "green")
     AFFORESTATION = ("Ağaçlandırılacak alan", "#63BA52", "green")
-    SQUARE = ("Meydan", "#FFE5CF", "green")
+    FOREST = ("Orman alanı", "#228B22", "green")
+    SQUARE = ("Meydan", "#FFE5CF", "public")
     AGRICULTURAL = ("Tarımsal nitelikli alan", "#E9FABE", "agricultural")
     PRIMARY_SCHOOL = ("İlkokul alanı", "#008FFF", "education")
     HIGH_SCHOOL = ("Lise alanı", "#008FFF", "education")
@@ -25,7 +26,7 @@ class Zoning(Enum):
     HOSPITAL = ("Hastane", "#00A9E6", "health")
     MOSQUE = ("Cami", "#73D4FF", "religious")
     CULTURAL = ("Kültürel tesis alanı", "#73D4FF", "public")
-    SPORTS = ("Açık spor tesisi alanı", "#89CD66", "green")
+    SPORTS = ("Açık spor tesisi alanı", "#89CD66", "public")
     INFRASTRUCTURE = ("Teknik altyapı alanı", "#B2B2B2", "infrastructure")
 
     def __init__(self, name_tr: str, legend_color: str, category: str) -> None:
@@ -40,7 +41,7 @@ class Zoning(Enum):
     @property
     def is_private(self) -> bool:
         """Whether Article 18 may allocate this land to private owners."""
-        return self.category in {"residential", "mixed", "commercial", "tourism", "industrial"}
+        return self.category in {"residential", "mixed", "commercial", "industrial"}
 
 
 @dataclass(frozen=True)
