@@ -1,0 +1,94 @@
+const path = require('node:path');
+
+const { version } = require('./package.json');
+
+const { env } = process;
+const BACKGROUND_COLOR = '#081120';
+const APPLICATION_ID = env.PAFTA_APPLICATION_ID ?? 'app.pafta';
+// The reserved .invalid domain never resolves, so a build without these settings calls no host.
+const API_BASE_URL = env.PAFTA_API_URL ?? 'https://pafta.invalid';
+const LINK_BASE_URL = env.PAFTA_LINK_URL ?? API_BASE_URL;
+const LINK_HOST = new URL(LINK_BASE_URL).hostname;
+const LANGUAGES = ['tr', 'en', 'ar', 'de', 'es', 'fa', 'fr', 'ru'];
+
+// Absolute, since the dev entries reuse this configuration from their own directories.
+const resolveAsset = (assetPath) => path.join(__dirname, 'assets', assetPath);
+
+module.exports = {
+  name: 'Pafta',
+  slug: 'pafta',
+  scheme: 'pafta',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: resolveAsset('images/icon.png'),
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, resolveAsset(`locales/${language}.json`)]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    associatedDomains: [`applinks:${LINK_HOST}`],
+    appStoreUrl: env.PAFTA_APP_STORE_URL,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
+    googleServicesFile: env.PAFTA_GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: resolveAsset('images/mark.png'),
+      monochromeImage: resolveAsset('images/mark-monochrome.png'),
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        data: [{ scheme: 'https', host: LINK_HOST, pathPrefix: '/p/' }],
+        category: ['BROWSABLE', 'DEFAULT'],
+      },
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: resolveAsset('images/mark.png'),
+        imageWidth: 200,
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Pafta shows where you are on the zoning plan.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: resolveAsset('images/notification.png'), color: '#2563eb' }],
+    'expo-background-task',
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_API_KEY,
+      },
+    ],
+  ],
+  extra: {
+    apiBaseUrl: API_BASE_URL,
+    linkBaseUrl: LINK_BASE_URL,
+    eas: { projectId: env.PAFTA_EXPO_PROJECT_ID },
+  },
+};

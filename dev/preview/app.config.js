@@ -1,0 +1,3 @@
+const { name, slug, scheme, version, extra } = require('../../app.config');
+
+module.exports = { name, slug, scheme, version, extra, platforms: ['web'] };

@@ -1,0 +1,4 @@
+import { buildSamplePackage } from './python';
+
+buildSamplePackage('test');
+buildSamplePackage('test-v2');

@@ -1,0 +1,34 @@
+import { Switch } from 'react-native-paper';
+
+import { useServices } from '../../platform/services';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  icon?: IconName;
+  title: string;
+  subtitle?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const { haptics } = useServices();
+  const toggleSwitch = (nextValue: boolean) => {
+    haptics.trigger('selection');
+    onChange(nextValue);
+  };
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          hitSlop={12}
+          value={isOn}
+          onValueChange={toggleSwitch}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NO_BLOCK, parseOldParcelId } from '../../domain/parcelId';
+import type { OldParcel } from '../../domain/plan';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useParcelName } from '../../hooks/useParcelName';
+import { usePlan } from '../../hooks/usePlan';
+import { describeOldArea, type LabelledValue } from '../../i18n/resultText';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { ScreenHeader } from '../common/ScreenHeader';
+
+const PINNED_MAX_FONT_SCALE = 1.3;
+const NO_VALUE = '–';
+
+function FactTile({ label, value, flex }: LabelledValue & { flex: number }) {
+  const fittedText = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_MAX_FONT_SCALE };
+  return (
+    <View accessible aria-label={`${label} ${value}`} style={[styles.tile, { flexGrow: flex }]}>
+      <AppText variant="label" {...fittedText}>
+        {label}
+      </AppText>
+      <AppText variant="heading" {...fittedText}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface ParcelHeaderProps {
+  oldParcelId: string;
+  /** Adds the area once the parcel is read. */
+  oldParcel?: OldParcel | null;
+  hasArticle18Badge?: boolean;
+}
+
+/** The pinned header of Result and Preview. It holds no paid data. */
+export function ParcelHeader({ oldParcelId, oldParcel, hasArticle18Badge }: ParcelHeaderProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { district } = usePlan().meta;
+  const { neighbourhood } = useParcelName(oldParcelId);
+  const { block, parcel } = parseOldParcelId(oldParcelId) ?? {};
+  const area = oldParcel
+    ? describeOldArea(formatters, oldParcel)
+    : { label: t('result.deedArea'), value: NO_VALUE };
+  return (
+    <ScreenHeader
+      hasBackButton
+      // The district is a Turkish name, whatever the language of the app.
+      overline={district.toLocaleUpperCase('tr')}
+      title={neighbourhood}
+      trailing={hasArticle18Badge && <Badge label={t('common.article18')} />}
+    >
+      <View style={styles.tiles}>
+        <FactTile
+          flex={1}
+          label={t('common.block')}
+          value={block === NO_BLOCK ? NO_VALUE : String(block)}
+        />
+        <FactTile flex={1} label={t('common.parcel')} value={String(parcel)} />
+        <FactTile flex={1.4} {...area} />
+      </View>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.small },
+  tile: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.rule,
+  },
+});

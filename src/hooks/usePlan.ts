@@ -1,0 +1,44 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { ParcelResult } from '../domain/parcelResult';
+import type { PlanPackage } from '../services/planPackage';
+import { findParcelResult } from '../services/planRepository';
+import { useAppStore } from '../stores/storesContext';
+
+/** Returns the open plan. The navigator is rendered only while there is one. */
+export function usePlan(): PlanPackage {
+  const plan = useAppStore('plan', (state) => state.plan);
+  if (!plan) throw new Error('usePlan was called while no plan package is open');
+  return plan;
+}
+
+interface PlanQueryOptions {
+  enabled?: boolean;
+  /** Keeps the data of the previous key on screen until the new data is read. */
+  keepsPreviousData?: boolean;
+}
+
+/** Reads from the plan package, and again when another plan version is applied. */
+export function usePlanQuery<Data>(
+  key: unknown[],
+  read: (plan: PlanPackage) => Promise<Data>,
+  { enabled, keepsPreviousData }: PlanQueryOptions = {},
+): UseQueryResult<Data> {
+  const plan = usePlan();
+  return useQuery({
+    queryKey: ['plan', plan.meta.version, plan.meta.checksum, ...key],
+    queryFn: () => read(plan),
+    enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    networkMode: 'always',
+    retry: false,
+    staleTime: Infinity,
+    structuralSharing: false,
+    gcTime: 60_000,
+  });
+}
+
+/** `data` is null if the plan does not contain the parcel. */
+export function useParcelResult(oldParcelId: string): UseQueryResult<ParcelResult | null> {
+  return usePlanQuery(['parcelResult', oldParcelId], (plan) => findParcelResult(plan, oldParcelId));
+}

@@ -1,0 +1,15 @@
+import { useFollowAlerts } from '../hooks/useFollowAlerts';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useParcelLinks } from '../hooks/useParcelLinks';
+import { usePlanUpdates } from '../hooks/usePlanUpdates';
+import { useWalletSync } from '../hooks/useWalletSync';
+
+/** Runs what belongs to no screen: synchronization, plan updates, alerts and incoming links. */
+export function BackgroundEffects() {
+  useWalletSync();
+  useLiveUpdates();
+  usePlanUpdates();
+  useFollowAlerts();
+  useParcelLinks();
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface Haptics {
+  trigger(feedback: 'success' | 'error' | 'selection'): void;
+}

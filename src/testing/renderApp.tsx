@@ -1,0 +1,52 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { createAppStores } from '../stores/appStores';
+import { storedSettings } from '../stores/settingsStore';
+import { createTestServices } from './services';
+
+const RETURNING_USER_SETTINGS = {
+  language: 'en',
+  introSeen: true,
+  notificationsOn: true,
+  lastNeighbourhoodId: 'baklali',
+};
+
+/**
+ * Starts the whole app on the test plan. By default it opens Home in English with Baklalı
+ * selected. `settings: null` keeps what is stored, for a fresh install or a restart.
+ */
+export async function renderApp({ services: overrides = {}, settings = {} } = {}) {
+  if (settings) await storedSettings.write({ ...RETURNING_USER_SETTINGS, ...settings });
+  const services = createTestServices(overrides);
+  const stores = createAppStores(services);
+  render(<App services={services} stores={stores} />);
+  await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
+  return { services, stores };
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function selectTab(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function chooseNeighbourhood(name: string) {
+  await pressButton(/^Neighbourhood:/);
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+/** Fills in the form on Home, as in `submitQuery('Baklalı', '142', '7')`, and presses Query. */
+export async function submitQuery(neighbourhood: string, block: string, parcel: string) {
+  await chooseNeighbourhood(neighbourhood);
+  fireEvent.changeText(screen.getByLabelText('Block'), block);
+  fireEvent.changeText(screen.getByLabelText('Parcel'), parcel);
+  await pressButton('Query');
+}
+
+export async function openResult(neighbourhood: string, block: string, parcel: string) {
+  await submitQuery(neighbourhood, block, parcel);
+  await screen.findByText('PLANNED ON THE OLD GROUND');
+}
