@@ -1,0 +1,44 @@
+import type { UnlockTarget } from '../domain/wallet/unlocking';
+
+interface StackRoute {
+  key?: string;
+  name: string;
+  params?: object;
+}
+
+/** Screens that are replaced when another parcel opens. */
+const PARCEL_SCREENS = ['Result', 'Map', 'Scene', 'Report', 'ShareCard', 'Preview', 'Purchase'];
+
+function showsParcel(route: StackRoute, name: string, oldParcelId: string): boolean {
+  const { params = {} } = route;
+  return route.name === name && 'oldParcelId' in params && params.oldParcelId === oldParcelId;
+}
+
+/**
+ * Returns the root stack that shows `target`. Preview and Purchase never stay beneath it, so Back
+ * leads from 3D to Result, and from Result to the screen where the user chose the parcel.
+ */
+export function buildParcelStack(
+  routes: StackRoute[],
+  { oldParcelId, destination }: UnlockTarget,
+  isResultUnlocked: boolean,
+): StackRoute[] {
+  const openIndex = routes.findIndex((route) => showsParcel(route, destination, oldParcelId));
+  if (openIndex >= 0) return routes.slice(0, openIndex + 1);
+
+  const staysBeneath = (route: StackRoute) =>
+    !PARCEL_SCREENS.includes(route.name) ||
+    showsParcel(route, 'Result', oldParcelId) ||
+    showsParcel(route, 'Map', oldParcelId);
+  const replacedIndex = routes.findIndex((route) => !staysBeneath(route));
+  const stack = routes.slice(0, replacedIndex >= 0 ? replacedIndex : undefined);
+  if (stack.length === 1 && stack[0]?.name === 'Tabs') {
+    stack[0] = { ...stack[0], params: { screen: 'Home' } };
+  }
+
+  // The 3D window can outlast the Result window.
+  const hasResult = stack.some((route) => route.name === 'Result');
+  if (isResultUnlocked && !hasResult) stack.push({ name: 'Result', params: { oldParcelId } });
+  if (destination === 'Scene') stack.push({ name: 'Scene', params: { oldParcelId } });
+  return stack;
+}
