@@ -158,3 +158,24 @@ CREATE TABLE road_cells (
 CREATE TABLE building_cells (
     cell_x INTEGER, cell_y INTEGER, row_id INTEGER, PRIMARY KEY (cell_x, cell_y, row_id)
 ) WITHOUT ROWID;
+
+-- Generalized layers of the map. A layer's levels run from fine to coarse in order of level_id.
+-- The exact level of "zoning" is new_parcels, and that of "roads" is roads.
+CREATE TABLE map_levels (
+    level_id INTEGER PRIMARY KEY,
+    layer TEXT NOT NULL, -- zoning | roads | water | plan_areas | plan_boundaries
+    cell_size_degrees REAL NOT NULL -- the grid of this level in map_shape_cells
+);
+
+-- Within a level, row_id runs from the largest shape to the smallest, and polygons do not overlap.
+CREATE TABLE map_shapes (
+    row_id INTEGER PRIMARY KEY,
+    style NUMERIC, -- the legend colour of zoning, the width in metres of a road, else NULL
+    vertex_count INTEGER NOT NULL,
+    west REAL NOT NULL, south REAL NOT NULL, east REAL NOT NULL, north REAL NOT NULL,
+    geometry TEXT NOT NULL -- Polygon or LineString, rounded to 5 or 6 decimals
+);
+CREATE TABLE map_shape_cells (
+    level_id INTEGER, cell_x INTEGER, cell_y INTEGER, row_id INTEGER,
+    PRIMARY KEY (level_id, cell_x, cell_y, row_id)
+) WITHOUT ROWID;
