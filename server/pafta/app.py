@@ -15,6 +15,7 @@ from pafta.follows.router import router as follows_router
 from pafta.health.router import router as health_router
 from pafta.listings.router import router as listings_router
 from pafta.mail import send_smtp_mail
+from pafta.pages.router import router as pages_router
 from pafta.plans.router import router as plans_router
 from pafta.push.router import router as push_router
 from pafta.settings import ApiSettings
@@ -63,6 +64,7 @@ def create_app(services: Services) -> FastAPI:
     app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     add_exception_handlers(app)
     app.include_router(create_api_router())
+    app.include_router(pages_router)
     return app
 
 
@@ -78,4 +80,4 @@ def create_services(settings: ApiSettings) -> Services:
 
 def create_production_app() -> FastAPI:
     """Entry point for `uvicorn --factory`. Fails if a required setting is missing."""
-    return create_app(create_services(ApiSettings()))
+    return create_app(create_services(ApiSettings()))  # type: ignore[call-arg]

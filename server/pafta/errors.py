@@ -6,6 +6,7 @@ from enum import StrEnum
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import Field
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
@@ -62,7 +63,7 @@ class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
     """Technical English for developers. Clients choose their own text by `code`."""
-    fields: list[FieldError] = []
+    fields: list[FieldError] = Field(default_factory=list)
     retry_after_seconds: int | None = None
 
 

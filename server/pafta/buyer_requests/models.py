@@ -35,7 +35,7 @@ class BuyerRequest(SQLModel, table=True):
     number: int = Field(default=None, primary_key=True)
     account_id: UUID = Field(foreign_key="accounts.id", ondelete="CASCADE")
     id: UUID
-    listing_id: int | None = Field(foreign_key="listings.id")
+    listing_id: int | None = Field(foreign_key="listings.id", ondelete="SET NULL")
     purpose: RequestPurpose
     budget_min_try: int = Field(sa_type=BigInteger)
     budget_max_try: int = Field(sa_type=BigInteger)

@@ -16,5 +16,5 @@ class Follow(SQLModel, table=True):
     plan_version_seen: str
     # The plan that the next publication is compared with: the later of the version that the user
     # has seen and the last one that alerts were computed for. None before the first publication.
-    baseline_plan_id: int | None = Field(foreign_key="plans.id")
+    baseline_plan_id: int | None = Field(foreign_key="plans.id", ondelete="SET NULL")
     created_at: datetime = Field(default_factory=get_current_time)

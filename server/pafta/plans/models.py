@@ -19,7 +19,6 @@ class Plan(SQLModel, table=True):
     # Names by neighbourhood id and language. Neighbourhoods of earlier versions are included, so
     # that an alert can name a parcel whose neighbourhood left the plan.
     neighbourhood_names: dict[str, dict[str, str]] = Field(sa_type=JSON)
-    zoning_type_ids: list[str] = Field(sa_type=JSON)
 
 
 class PlanParcel(SQLModel, table=True):

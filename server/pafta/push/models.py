@@ -44,5 +44,6 @@ class Alert(SQLModel, table=True):
     # When to send a pending alert, or to fetch the receipt of a sent one.
     due_at: datetime
     failure_count: int = 0
+    sent_to_token: str | None = None
     ticket_id: str | None = None
     sent_at: datetime | None = None
