@@ -12,7 +12,7 @@ STOREY_HEIGHT_M = 3
 PLINTH_HEIGHT_M = 0.5
 HALL_STOREY_HEIGHT_M = 6
 MIN_WIDTH_M = 7
-OUTSKIRTS_VACANCY_RATIO = 0.45
+OUTSKIRTS_VACANCY_RATIO = 0.55
 
 
 def create_building(parcel: NewParcel) -> Building | None:

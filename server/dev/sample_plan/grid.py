@@ -3,6 +3,7 @@
 ROW_LENGTH_M = 1100
 STATIONS = range(2 * ROW_LENGTH_M, 25 * ROW_LENGTH_M, ROW_LENGTH_M)
 
+# Parks lie between the quay and the promenade, tourism between it and the boulevard.
 QUAY_OFFSET_M = 192
 PROMENADE_OFFSET_M = 320
 BOULEVARD_OFFSET_M = 520

@@ -18,7 +18,7 @@ from dev.sample_plan.grid import (
 from dev.sample_plan.neighbourhoods import CENTERS, find_showcase_site
 from dev.sample_plan.variants import Size
 
-LARGE_HALF_WIDTH_M = 22_000
+LARGE_HALF_WIDTH_M = 27_500
 STAGE_STATIONS = (STATIONS[0], STATIONS[6], STATIONS[13], STATIONS[18], STATIONS[-1])
 
 

@@ -20,6 +20,7 @@ DEED_AREA_M2 = 3640
 TARGET_AREA_M2 = 4004
 MOVED_DISTANCE_M = 1200
 ZONINGS = (Zoning.COMMERCIAL_RESIDENTIAL, Zoning.RESIDENTIAL)
+# Metres from the middle of the street; x points into the residential block.
 QUADRILATERAL = [(-36.0, -25.0), (44.0, -20.5), (45.0, 20.5), (-37.5, 24.0)]
 
 

@@ -18,6 +18,9 @@ from dev.sample_plan.zoning_types import Zoning
 
 CORNER_RADIUS_M = 8
 MIN_BLOCK_AREA_M2 = 700
+GRID_ANGLES_RADIANS = (0, 0.5, 1.57, 2.3)
+GRID_RADIUS_M = 1300
+"""Enough for a grid around a district's centre to cover the district."""
 
 # Street spacing in metres, along the canal and across it.
 STREET_SPACING_M = {
@@ -53,7 +56,7 @@ def create_fitted_grid(
     """Return a grid that follows the district's four edges and bends between them."""
     (south, north), (inner, outer) = district.stations, district.offsets
     station_step, offset_step = spacing
-    if station_step == 2 * offset_step and random.random() < 0.4:
+    if district.zoning is Zoning.RESIDENTIAL and random.random() < 0.4:
         station_step, offset_step = offset_step, station_step
     length = canal.create_line((south, (inner + outer) / 2), (north, (inner + outer) / 2)).length
     along, across = np.meshgrid(
@@ -74,8 +77,10 @@ def create_curved_grid(
 ) -> list[LineString]:
     """Return a bent grid at its own angle, which the district's edges cut off."""
     bounds = fit_rectangle(district.cell)
-    frame = Rectangle(bounds.center, bounds.angle + random.choice((0, 0.5, 1.57, 2.3)), 0, 0)
-    along, across = np.meshgrid(*(np.arange(-1300.0, 1300, step) for step in spacing))
+    frame = Rectangle(bounds.center, bounds.angle + random.choice(GRID_ANGLES_RADIANS), 0, 0)
+    along, across = np.meshgrid(
+        *(np.arange(-GRID_RADIUS_M, GRID_RADIUS_M, step) for step in spacing)
+    )
     curvature = random.choice((-1, 1)) / random.uniform(2200, 4000)
     bent_along = along + 22 * np.sin(across / 210)
     nodes = frame.to_world(np.stack([bent_along, across + curvature * along**2], axis=-1))
@@ -90,7 +95,7 @@ def create_radial_grid(
     angles = np.linspace(0, 2 * np.pi, 25)
     directions = np.column_stack([np.cos(angles), np.sin(angles)])
     directions[-1] = directions[0]
-    radii = range(80, 1300, spacing[1])
+    radii = range(80, GRID_RADIUS_M, spacing[1])
     lines = [LineString(frame.to_world(directions * radius)) for radius in radii]
     for index, direction in enumerate(directions[:-1]):
         first_ring = 0 if index % 4 == 0 else 2 if index % 2 == 0 else 5
