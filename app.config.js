@@ -1,5 +1,6 @@
 const path = require('node:path');
 
+const locales = require('./assets/locales.json');
 const { version } = require('./package.json');
 
 const { env } = process;
@@ -9,7 +10,6 @@ const APPLICATION_ID = env.PAFTA_APPLICATION_ID ?? 'app.pafta';
 const API_BASE_URL = env.PAFTA_API_URL ?? 'https://pafta.invalid';
 const LINK_BASE_URL = env.PAFTA_LINK_URL ?? API_BASE_URL;
 const LINK_HOST = new URL(LINK_BASE_URL).hostname;
-const LANGUAGES = ['tr', 'en', 'ar', 'de', 'es', 'fa', 'fr', 'ru'];
 
 // Absolute, since the dev entries reuse this configuration from their own directories.
 const resolveAsset = (assetPath) => path.join(__dirname, 'assets', assetPath);
@@ -24,9 +24,7 @@ module.exports = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: resolveAsset('images/icon.png'),
-  locales: Object.fromEntries(
-    LANGUAGES.map((language) => [language, resolveAsset(`locales/${language}.json`)]),
-  ),
+  locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: [`applinks:${LINK_HOST}`],
@@ -65,11 +63,11 @@ module.exports = {
         backgroundColor: BACKGROUND_COLOR,
       },
     ],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Pafta shows where you are on the zoning plan.',
+        locationWhenInUsePermission: locales.en.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -51,7 +51,7 @@ function checkBundles(exportDirectory: string): void {
 
 /** Runs the config plugins on a copy, since prebuild edits package.json. */
 function checkPrebuild(copyDirectory: string): void {
-  for (const name of ['package.json', 'app.config.js', 'assets/images', 'assets/locales']) {
+  for (const name of ['package.json', 'app.config.js', 'assets/images', 'assets/locales.json']) {
     cpSync(path.join(REPOSITORY_ROOT, name), path.join(copyDirectory, name), { recursive: true });
   }
   symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(copyDirectory, 'node_modules'));

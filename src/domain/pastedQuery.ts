@@ -18,20 +18,26 @@ const AFTER_WORD = ' ?(?:numarasi|no)?[ .:=]*';
 const BEFORE_WORD = "[ .]*(?:no['’.]?lu |numarali |sayili |no )?";
 const SEPARATOR = '[ ,;|/-]*';
 
-/** Patterns that capture block and parcel in folded text, the most reliable first. */
-const PATTERN_GROUPS = [
-  [
-    `${NUMBER_START}${NUMBER}${BEFORE_WORD}${BLOCK_WORD}(?:da)?${SEPARATOR}${NUMBER}${BEFORE_WORD}${PARCEL_WORD}`,
-    `${BLOCK_WORD}${AFTER_WORD}${NUMBER}${SEPARATOR}${PARCEL_WORD}${AFTER_WORD}${NUMBER}${NUMBER_END}`,
-    `${BLOCK_WORD}[ /-]*${PARCEL_WORD}${AFTER_WORD}${NUMBER} ?[/ -] ?${NUMBER}${NUMBER_END}`,
-  ],
-  [`${NUMBER_START}${NUMBER} ?/ ?${NUMBER}${NUMBER_END}`],
-].map((patterns) => patterns.map((pattern) => new RegExp(pattern, 'g')));
+/** Match "142 ada 7 parsel", "ada 142 parsel 7" and "ada/parsel 142/7" in folded text. */
+const LABELLED_PATTERNS = [
+  `${NUMBER_START}${NUMBER}${BEFORE_WORD}${BLOCK_WORD}(?:da)?${SEPARATOR}${NUMBER}${BEFORE_WORD}${PARCEL_WORD}`,
+  `${BLOCK_WORD}${AFTER_WORD}${NUMBER}${SEPARATOR}${PARCEL_WORD}${AFTER_WORD}${NUMBER}${NUMBER_END}`,
+  `${BLOCK_WORD}[ /-]*${PARCEL_WORD}${AFTER_WORD}${NUMBER} ?[/ -] ?${NUMBER}${NUMBER_END}`,
+].map((pattern) => new RegExp(pattern, 'g'));
+
+const SLASH_PATTERN = new RegExp(`${NUMBER_START}${NUMBER} ?/ ?${NUMBER}${NUMBER_END}`, 'g');
 
 /** Matches "142 ada 7-8 parsel" and "142 ada 7 ve 8 parseller". */
 const PARCEL_LIST_PATTERN = new RegExp(
   `${BLOCK_WORD}${SEPARATOR}[0-9]{1,9}(?: ?(?:[,/-]|ve) ?[0-9]{1,9}){1,20}${BEFORE_WORD}${PARCEL_WORD}`,
 );
+
+/** Fractions that adverts use for other things: plan scales, ownership shares and opening hours. */
+const OTHER_FRACTIONS_PATTERN =
+  /\b(?:1\/(?:1000|5000|100000)|7\/24)\b|[0-9]{1,9}\/[0-9]{1,9} ?hisse/g;
+
+/** Matches "15 parsel". The empty group stands for the missing block. */
+const BLOCKLESS_PATTERN = new RegExp(`${NUMBER_START}()${NUMBER}${BEFORE_WORD}${PARCEL_WORD}`, 'g');
 
 interface NumberMatch {
   block: number;
@@ -69,17 +75,20 @@ export function parsePastedQuery(
   if (text.length > MAX_PASTED_CHARACTER_COUNT) return 'tooLong';
   const foldedText = foldText(text);
   if (PARCEL_LIST_PATTERN.test(foldedText)) return 'severalParcels';
+  const named = findNamedNeighbourhoods(neighbourhoods, text);
+  const neighbourhood = named.length === 1 ? named[0] : undefined;
+  const allowsNoBlock = neighbourhood?.hasBlocklessParcels === true;
   const [first, ...others] =
-    PATTERN_GROUPS.map((patterns) => findMatches(foldedText, patterns)).find(
-      (matches) => matches.length > 0,
-    ) ?? [];
+    [
+      findMatches(foldedText, LABELLED_PATTERNS),
+      findMatches(foldedText.replace(OTHER_FRACTIONS_PATTERN, ' '), [SLASH_PATTERN]),
+      allowsNoBlock ? findMatches(foldedText, [BLOCKLESS_PATTERN]) : [],
+    ].find((matches) => matches.length > 0) ?? [];
   if (!first) return 'noParcel';
   if (others.some(({ block, parcel }) => block !== first.block || parcel !== first.parcel)) {
     return 'severalParcels';
   }
-  const named = findNamedNeighbourhoods(neighbourhoods, text);
-  const neighbourhood = named.length === 1 ? named[0] : undefined;
-  const isBlockless = first.block === 0 && neighbourhood?.hasBlocklessParcels === true;
+  const isBlockless = first.block === 0 && allowsNoBlock;
   return {
     neighbourhoodId: neighbourhood?.id ?? null,
     blockText: isBlockless ? '' : String(first.block),

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import type { ParcelResult } from '../domain/parcelResult';
 import type { PlanPackage } from '../services/planPackage';
-import { findParcelResult } from '../services/planRepository';
+import { findParcelResult, findParcelResults } from '../services/planRepository';
 import { useAppStore } from '../stores/storesContext';
 
 /** Returns the open plan. The navigator is rendered only while there is one. */
@@ -41,4 +41,12 @@ export function usePlanQuery<Data>(
 /** `data` is null if the plan does not contain the parcel. */
 export function useParcelResult(oldParcelId: string): UseQueryResult<ParcelResult | null> {
   return usePlanQuery(['parcelResult', oldParcelId], (plan) => findParcelResult(plan, oldParcelId));
+}
+
+export function useParcelResults(oldParcelIds: string[]): UseQueryResult<ParcelResult[]> {
+  return usePlanQuery(
+    ['parcelResults', oldParcelIds],
+    (plan) => findParcelResults(plan, oldParcelIds),
+    { keepsPreviousData: true },
+  );
 }

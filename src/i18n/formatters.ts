@@ -79,7 +79,6 @@ function createFormatters(language: Language) {
     /** "142/7", in the ASCII digits of the deed in every language. */
     formatParcelNumber: ({ block, parcel }: Pick<ParcelNumber, 'block' | 'parcel'>) =>
       block === NO_BLOCK ? t('common.blocklessParcel', { parcel }) : `${block}/${parcel}`,
-    formatCapitals: (text: string) => text.toLocaleUpperCase(language),
   };
 }
 

@@ -2,10 +2,12 @@ import { useFollowAlerts } from '../hooks/useFollowAlerts';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useParcelLinks } from '../hooks/useParcelLinks';
 import { usePlanUpdates } from '../hooks/usePlanUpdates';
+import { useSessionEffects } from '../hooks/useSessionEffects';
 import { useWalletSync } from '../hooks/useWalletSync';
 
 /** Runs what belongs to no screen: synchronization, plan updates, alerts and incoming links. */
 export function BackgroundEffects() {
+  useSessionEffects();
   useWalletSync();
   useLiveUpdates();
   usePlanUpdates();

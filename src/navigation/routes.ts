@@ -29,8 +29,8 @@ export type RootStackParams = {
   ReportAuthor: undefined;
   UnlockedParcels: undefined;
   Compare: { oldParcelIds: string[] };
-  ListingDetail: { listingId: string };
-  RequestForm: { listingId: string } | undefined;
+  ListingDetail: { listingId: number };
+  RequestForm: { listingId: number } | undefined;
   MyRequests: undefined;
   SignIn: undefined;
   DeleteAccount: undefined;

@@ -84,6 +84,15 @@ export async function findParcelResult(
   });
 }
 
+/** Returns the results in the order of `oldParcelIds`, without parcels that the plan lacks. */
+export async function findParcelResults(
+  plan: PlanPackage,
+  oldParcelIds: string[],
+): Promise<ParcelResult[]> {
+  const results = await Promise.all(oldParcelIds.map((id) => findParcelResult(plan, id)));
+  return results.filter((result) => result !== null);
+}
+
 /** Returns the origins of the new parcel with this number, or null if there is none. */
 export async function findNewParcelOrigins(
   plan: PlanPackage,

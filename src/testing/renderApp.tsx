@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { createAppStores } from '../stores/appStores';
@@ -22,20 +22,32 @@ export async function renderApp({ services: overrides = {}, settings = {} } = {}
   const stores = createAppStores(services);
   render(<App services={services} stores={stores} />);
   await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
+  await waitForTabTransition();
   return { services, stores };
 }
 
+/** The tab navigator updates its state from a 32 ms timer, after mounting and after a change. */
+function waitForTabTransition() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+}
+
+async function pressByRole(role: string, name: string | RegExp) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressByRole('button', name);
 }
 
 export async function selectTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  await pressByRole('tab', name);
+  await waitForTabTransition();
 }
 
 export async function chooseNeighbourhood(name: string) {
   await pressButton(/^Neighbourhood:/);
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressByRole('radio', name);
 }
 
 /** Fills in the form on Home, as in `submitQuery('Baklalı', '142', '7')`, and presses Query. */

@@ -8,9 +8,18 @@ import { Field, type FieldProps, useFieldBoxStyle, useInputTextStyle } from './F
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'children'> {
   ref?: Ref<TextInput>;
+  /** Keeps a phone number or an address in order in right-to-left languages. */
+  isLeftToRight?: boolean;
 }
 
-export function TextField({ label, error, hint, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  style,
+  isLeftToRight,
+  ...inputProps
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const { secondaryText } = useSurfaceColors();
   const boxStyle = useFieldBoxStyle(isFocused, error !== undefined) as TextStyle;
@@ -30,7 +39,12 @@ export function TextField({ label, error, hint, style, ...inputProps }: TextFiel
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        style={[boxStyle, textStyle, inputProps.readOnly && { opacity: DISABLED_OPACITY }]}
+        style={[
+          boxStyle,
+          textStyle,
+          isLeftToRight && { writingDirection: 'ltr' },
+          inputProps.readOnly && { opacity: DISABLED_OPACITY },
+        ]}
       />
     </Field>
   );

@@ -6,14 +6,14 @@ import { BLOCK, CityBlocks } from './CityBlocks';
 import { CANVAS_PROPS } from './illustrationParts';
 
 const STOREY_HEIGHT = 11;
-const ORIGIN = { x: 216, y: -20 };
+const ORIGIN = { x: 226, y: 24 };
 const AXIS = { x: 0.72, y: 0.4 };
 const GROUND_TRANSFORM = `matrix(${AXIS.x} ${AXIS.y} ${-AXIS.x} ${AXIS.y} ${ORIGIN.x} ${ORIGIN.y})`;
 
 const NEAR_BANK = ['rrmp', 'rsmp', 'rmmt', 'rrmp', 'prmp', 'rrMp', 'rmcp', 'rrmt', 'rrmp', 'rrmp'];
 const FAR_BANK = ['pmr', 'tmr', 'pcr', 'pmr', 'tmr', 'pmr', 'pmr', 'tmr', 'pmr', 'pmr'];
 const CANAL = { start: 384, end: 540 };
-const BRIDGE_Y = 282;
+const BRIDGE_Y = 354;
 
 /** [column, row, storey count], from back to front. */
 const BUILDINGS = [
@@ -119,10 +119,10 @@ export function MapIllustration() {
       <G transform={GROUND_TRANSFORM}>
         <CityBlocks rows={NEAR_BANK} />
         <Path d={`M${CANAL.start} -200H${CANAL.end}V1000H${CANAL.start}z`} fill={colors.water} />
-        <Path d="M452 470l-14 90h44l-14-90z" fill={colors.onPrimary} fillOpacity={0.3} />
-        <Path d="M449 480v-62l11-18 11 18v62z" fill={colors.outlineCasing} />
-        <Path d="M453 422h14v18h-14zM453 443h14v18h-14z" fill={colors.highlight} />
-        <Path d="M453 465h14v10h-14z" fill={colors.onPrimary} />
+        <Path d="M452 560l-14 90h44l-14-90z" fill={colors.onPrimary} fillOpacity={0.3} />
+        <Path d="M449 570v-62l11-18 11 18v62z" fill={colors.outlineCasing} />
+        <Path d="M453 512h14v18h-14zM453 533h14v18h-14z" fill={colors.highlight} />
+        <Path d="M453 555h14v10h-14z" fill={colors.onPrimary} />
         <G transform={`translate(${CANAL.end + 12} 0)`}>
           <CityBlocks rows={FAR_BANK} />
         </G>

@@ -2,10 +2,20 @@ import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { colors } from '../../theme/colors';
 import { getFontFamily } from '../../theme/typography';
-import { CityBlocks } from './CityBlocks';
+import { BLOCK, CityBlocks } from './CityBlocks';
 import { CANVAS_PROPS } from './illustrationParts';
 
-const ROWS = ['crmtp', 'rrmsp', 'rrrmt', 'prrmp', 'rRMtp', 'rrmmp', 'spcct', 'rrmmp', 'rrrmp'];
+const ROWS = [
+  'rcrmtp',
+  'rrrmsp',
+  'rrrrmt',
+  'rprrmp',
+  'rrRMtp',
+  'rrrmmp',
+  'rspcct',
+  'rrrmmp',
+  'rrrrmp',
+];
 const OLD_PARCEL_PATH = 'M140 300l92-6 10 44-94 8z';
 
 /** An old parcel outlined across two zones of a plan. */
@@ -13,7 +23,9 @@ export function QueryIllustration() {
   return (
     <Svg {...CANVAS_PROPS}>
       <G transform="translate(-44 -20) rotate(-5) skewX(12)">
-        <CityBlocks rows={ROWS} />
+        <G transform={`translate(${-BLOCK.pitchX} 0)`}>
+          <CityBlocks rows={ROWS} />
+        </G>
         <Path d="M480 -40h160v760H480z" fill={colors.water} />
         <Path d={OLD_PARCEL_PATH} fill="none" stroke={colors.outlineCasing} strokeWidth={8} />
         <Path d={OLD_PARCEL_PATH} fill="none" stroke={colors.oldParcelOutline} strokeWidth={4} />
