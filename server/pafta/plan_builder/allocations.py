@@ -51,8 +51,8 @@ def load_allocations(
     tolerance_ratio = reader.manifest.register_tolerance_ratio
     old_shares = [(location, row.old_index, row.area_m2) for location, row in rows.items()]
     new_shares = [(location, row.new_index, row.area_m2) for location, row in rows.items()]
-    _validate_totals("old", old_parcels, old_shares, tolerance_ratio, reader.log)
-    _validate_totals("new", new_parcels, new_shares, tolerance_ratio, reader.log)
+    _validate_totals("old", old_parcels, old_areas, old_shares, tolerance_ratio, reader.log)
+    _validate_totals("new", new_parcels, new_areas, new_shares, tolerance_ratio, reader.log)
 
     areas_by_pair = defaultdict(list)
     for old_index, new_index, area_m2 in rows.values():
@@ -66,6 +66,7 @@ def load_allocations(
 def _validate_totals(
     side: str,
     parcels: Layer[ParcelT],
+    parcel_areas: list[float],
     shares: list[tuple[Location, int, float]],
     polygon_tolerance_ratio: float,
     log: ProblemLog,
@@ -74,7 +75,6 @@ def _validate_totals(
     totals_m2: dict[int, float] = defaultdict(float)
     for _, index, area_m2 in shares:
         totals_m2[index] += area_m2
-    parcel_areas = list_areas(parcels)
     for location, index, _ in shares:
         record = parcels.records[index]
         tolerance_ratio = 0 if record.area_m2 else polygon_tolerance_ratio

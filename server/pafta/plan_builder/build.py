@@ -1,17 +1,19 @@
 """Builds a plan package from a source manifest."""
 
+import gc
 import hashlib
 import sqlite3
-from collections.abc import Callable
-from contextlib import closing
+from collections.abc import Callable, Iterator
+from concurrent.futures import Executor, ThreadPoolExecutor
+from contextlib import closing, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from pafta.plan_builder.content_hashes import compute_content_hashes
 from pafta.plan_builder.distances import measure_distances
+from pafta.plan_builder.map_layers import compute_map_layers, write_map_layers
 from pafta.plan_builder.metadata_tables import write_metadata
-from pafta.plan_builder.overlay import Overlay, compute_overlay
 from pafta.plan_builder.overlay_check import check_overlay
 from pafta.plan_builder.parcel_tables import (
     write_new_parcels,
@@ -24,6 +26,7 @@ from pafta.plan_builder.surrounding_tables import write_surroundings
 from pafta.plan_package import FORMAT_VERSION, SCHEMA_PATH
 from pafta.plan_package.models import RegisterCheck
 
+PAGE_SIZE_BYTES = 8192
 COUNTED_TABLES = (
     "neighbourhoods",
     "zoning_types",
@@ -57,24 +60,20 @@ def build_package(
 ) -> BuildSummary:
     """Write the package atomically, or raise SourceError with every problem in the sources."""
     log = ProblemLog()
-    report_progress("Reading and validating sources")
-    plan = load_plan(manifest_path, log)
+    with (
+        _pause_garbage_collection(),
+        ThreadPoolExecutor() as executor,
+        closing(sqlite3.connect(":memory:")) as connection,
+    ):
+        report_progress("Reading, validating and overlaying the sources")
+        plan = load_plan(manifest_path, log, executor)
+        check_overlay(plan, log)
+        log.raise_for_errors()
 
-    report_progress(
-        f"Overlaying {len(plan.old_parcels)} old and {len(plan.new_parcels)} new parcels"
-    )
-    overlay = compute_overlay(
-        plan.old_parcels.metric_geometries,
-        plan.new_parcels.metric_geometries,
-        plan.plan_areas.metric_geometries,
-        plan.canal.metric_geometries[:1],
-    )
-    check_overlay(plan, overlay, log)
-    log.raise_for_errors()
-
-    report_progress("Writing the package")
-    with closing(sqlite3.connect(":memory:")) as connection:
-        _fill_database(connection, plan, overlay)
+        report_progress(
+            f"Writing {len(plan.old_parcels)} old and {len(plan.new_parcels)} new parcels"
+        )
+        _fill_database(connection, plan, executor)
         _save_database(connection, output_path)
         row_counts = {
             table: connection.execute(f"SELECT count(*) FROM {table}").fetchone()[0]
@@ -93,15 +92,31 @@ def build_package(
     )
 
 
-def _fill_database(connection: sqlite3.Connection, plan: Plan, overlay: Overlay) -> None:
-    distances = measure_distances(plan, overlay)
+@contextmanager
+def _pause_garbage_collection() -> Iterator[None]:
+    """A build allocates millions of acyclic objects, which each collection would rescan."""
+    was_enabled = gc.isenabled()
+    gc.disable()
+    try:
+        yield
+    finally:
+        if was_enabled:
+            gc.enable()
+
+
+def _fill_database(connection: sqlite3.Connection, plan: Plan, executor: Executor) -> None:
+    map_layers = executor.submit(compute_map_layers, plan)
+    distances = executor.submit(measure_distances, plan)
+    connection.execute(f"PRAGMA page_size = {PAGE_SIZE_BYTES}")
     connection.execute(f"PRAGMA user_version = {FORMAT_VERSION}")
     connection.executescript(SCHEMA_PATH.read_text(encoding="utf-8"))
-    write_old_parcels(connection, plan, overlay, distances, compute_content_hashes(plan, overlay))
+    content_hashes = compute_content_hashes(plan)
     write_new_parcels(connection, plan)
-    write_parcel_links(connection, plan, overlay, distances)
     write_surroundings(connection, plan)
+    write_old_parcels(connection, plan, distances.result(), content_hashes)
+    write_parcel_links(connection, plan, distances.result())
     write_metadata(connection, plan)
+    write_map_layers(connection, map_layers.result())
     connection.commit()
 
 

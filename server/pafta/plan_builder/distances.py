@@ -7,8 +7,7 @@ from typing import NamedTuple
 import numpy as np
 import shapely
 
-from pafta.plan_builder.geometry import FloatArray, GeometryArray
-from pafta.plan_builder.overlay import Overlay
+from pafta.plan_builder.geometry import FloatArray, GeometryArray, copy_geometries
 from pafta.plan_builder.plan import Plan
 
 
@@ -25,7 +24,7 @@ class Distances:
     nearest_facilities: list[NearestFacility]
 
 
-def measure_distances(plan: Plan, overlay: Overlay) -> Distances:
+def measure_distances(plan: Plan) -> Distances:
     """Measure from the largest allocation's new parcel, or else from the old parcel."""
     polygons = plan.old_parcels.metric_geometries.copy()
     points = plan.old_parcels.metric_label_points.copy()
@@ -34,7 +33,7 @@ def measure_distances(plan: Plan, overlay: Overlay) -> Distances:
         points[old_index] = plan.new_parcels.metric_label_points[new_index]
     return Distances(
         canal_distances_m=_measure_canal_distances(plan, polygons),
-        moved_distances_m=_measure_moved_distances(plan, overlay),
+        moved_distances_m=_measure_moved_distances(plan),
         nearest_facilities=_find_nearest_facilities(plan, points),
     )
 
@@ -42,15 +41,17 @@ def measure_distances(plan: Plan, overlay: Overlay) -> Distances:
 def _measure_canal_distances(plan: Plan, polygons: GeometryArray) -> Sequence[int | None]:
     if not plan.canal:
         return [None] * len(polygons)
-    water, _ = plan.canal.metric_geometries
+    water, _ = copy_geometries(plan.canal.metric_geometries)
     # Unlike distance, shortest_line uses the index of a prepared geometry.
     shapely.prepare(water)
     distances = shapely.length(shapely.shortest_line(water, polygons))
     return _round_to_metres(np.where(shapely.intersects(water, polygons), 0, distances))
 
 
-def _measure_moved_distances(plan: Plan, overlay: Overlay) -> list[int]:
-    overlapping_pairs = {(overlap.old_index, overlap.new_index) for overlap in overlay.overlaps}
+def _measure_moved_distances(plan: Plan) -> list[int]:
+    overlapping_pairs = {
+        (overlap.old_index, overlap.new_index) for overlap in plan.overlay.overlaps
+    }
     distances = shapely.distance(
         plan.old_parcels.metric_label_points[[row.old_index for row in plan.allocations]],
         plan.new_parcels.metric_label_points[[row.new_index for row in plan.allocations]],

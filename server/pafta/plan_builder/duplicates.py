@@ -52,9 +52,8 @@ def _merge_duplicates(layer: Layer[ParcelT], indices: list[int], log: ProblemLog
 
 def _list_different_fields(first: ParcelT, second: ParcelT) -> list[str]:
     """Compare all fields but the neighbourhood, whose spelling may differ."""
-    return [
-        name for name, value in first if name != "neighbourhood" and value != getattr(second, name)
-    ]
+    names = [name for name in type(first).model_fields if name != "neighbourhood"]
+    return [name for name in names if getattr(first, name) != getattr(second, name)]
 
 
 def _matches_stated_area(layer: Layer[ParcelT], index: int) -> bool:

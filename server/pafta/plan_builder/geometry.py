@@ -42,6 +42,11 @@ def transform_geometries(
     )
 
 
+def copy_geometries(geometries: GeometryArray) -> GeometryArray:
+    """Return copies that one thread may prepare. A prepared geometry is not thread-safe."""
+    return shapely.force_2d(geometries)
+
+
 def round_coordinates(geometries: GeometryArray) -> GeometryArray:
     return shapely.transform(geometries, lambda points: points.round(COORDINATE_DECIMALS))
 

@@ -1,5 +1,7 @@
 """Measures what the plan puts on the ground of each old parcel."""
 
+import os
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -7,12 +9,13 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from pafta.plan_builder.geometry import FloatArray, GeometryArray, IndexArray
+from pafta.plan_builder.geometry import FloatArray, GeometryArray, IndexArray, copy_geometries
 
 # An overlap under both limits is digitizing noise.
 NOISE_AREA_M2 = 1
 NOISE_RATIO = 0.005
 RATIO_DECIMALS = 6
+BATCH_SIZE = 10_000
 
 
 class Overlap(NamedTuple):
@@ -38,7 +41,8 @@ def compute_overlay(
     water_polygons: GeometryArray,
 ) -> Overlay:
     """Overlay polygons given in a metric CRS. `plan_areas` and `water_polygons` may be empty."""
-    tree = shapely.STRtree(new_polygons)
+    old_polygons = copy_geometries(old_polygons)
+    tree = shapely.STRtree(copy_geometries(new_polygons))
     old_areas = shapely.area(old_polygons)
     old_indices, new_indices, overlap_areas = measure_intersections(old_polygons, tree)
     uncovered_areas = old_areas - np.bincount(old_indices, overlap_areas, len(old_polygons))
@@ -74,9 +78,21 @@ def measure_intersections(
 
     is_inside, is_crossing = _classify_polygons(larger, smaller)
     areas = np.where(is_inside, np.minimum(first_areas, second_areas), 0)
-    areas[is_crossing] = shapely.area(shapely.intersection(first[is_crossing], second[is_crossing]))
+    areas[is_crossing] = _measure_common_areas(first[is_crossing], second[is_crossing])
     is_kept = areas > 0
     return indices[is_kept], tree_indices[is_kept], areas[is_kept]
+
+
+def _measure_common_areas(first: GeometryArray, second: GeometryArray) -> FloatArray:
+    """Intersect pairwise on all cores. Batches also bound the memory that results take."""
+
+    def measure_batch(start: int) -> FloatArray:
+        batch = slice(start, start + BATCH_SIZE)
+        return shapely.area(shapely.intersection(first[batch], second[batch]))
+
+    with ThreadPoolExecutor(os.cpu_count()) as executor:
+        batches = executor.map(measure_batch, range(0, len(first), BATCH_SIZE))
+        return np.concatenate([np.empty(0), *batches])
 
 
 def _classify_polygons(

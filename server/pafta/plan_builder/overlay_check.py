@@ -4,17 +4,17 @@ from collections import defaultdict
 
 import shapely
 
-from pafta.plan_builder.overlay import NOISE_AREA_M2, Overlay
+from pafta.plan_builder.overlay import NOISE_AREA_M2
 from pafta.plan_builder.plan import Plan
 from pafta.plan_builder.problems import Location, ProblemLog
 
 MAX_EXCESS_RATIO = 0.01
 
 
-def check_overlay(plan: Plan, overlay: Overlay, log: ProblemLog) -> None:
+def check_overlay(plan: Plan, log: ProblemLog) -> None:
     _check_stacked_new_parcels(plan, log)
-    _check_share_totals(plan, overlay, log)
-    if not overlay.overlaps:
+    _check_share_totals(plan, log)
+    if not plan.overlay.overlaps:
         location = Location(str(plan.manifest.new_parcels.path))
         log.add_warning(location, "no new parcel overlaps an old parcel; check both layers' crs")
 
@@ -29,9 +29,9 @@ def _check_stacked_new_parcels(plan: Plan, log: ProblemLog) -> None:
             log.add_error(parcels.locations[inner], f"polygon overlaps {parcels.locations[outer]}")
 
 
-def _check_share_totals(plan: Plan, overlay: Overlay, log: ProblemLog) -> None:
+def _check_share_totals(plan: Plan, log: ProblemLog) -> None:
     overlaps_by_old_index = defaultdict(list)
-    for overlap in overlay.overlaps:
+    for overlap in plan.overlay.overlaps:
         overlaps_by_old_index[overlap.old_index].append(overlap)
     for old_index, overlaps in overlaps_by_old_index.items():
         excess_ratio = sum(overlap.ratio for overlap in overlaps) - 1

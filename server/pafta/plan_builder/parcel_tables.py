@@ -8,7 +8,6 @@ import shapely
 
 from pafta.plan_builder.distances import Distances
 from pafta.plan_builder.layer import Layer
-from pafta.plan_builder.overlay import Overlay
 from pafta.plan_builder.parcels import list_areas
 from pafta.plan_builder.plan import Plan
 from pafta.plan_builder.records import ParcelT
@@ -30,7 +29,6 @@ _COPIED_NEW_PARCEL_FIELDS = (
 def write_old_parcels(
     connection: sqlite3.Connection,
     plan: Plan,
-    overlay: Overlay,
     distances: Distances,
     content_hashes: list[str],
 ) -> None:
@@ -42,10 +40,10 @@ def write_old_parcels(
         "block": [number.block for number in numbers],
         "parcel": [number.parcel for number in numbers],
         "area_source": ["deed" if record.area_m2 else "computed" for record in records],
-        "article18": _list_article18_flags(plan, overlay),
-        "road_ratio": overlay.road_ratios,
-        "canal_ratio": overlay.canal_ratios,
-        "outside_ratio": overlay.outside_ratios,
+        "article18": _list_article18_flags(plan),
+        "road_ratio": plan.overlay.road_ratios,
+        "canal_ratio": plan.overlay.canal_ratios,
+        "outside_ratio": plan.overlay.outside_ratios,
         "canal_distance_m": distances.canal_distances_m,
         "content_hash": content_hashes,
         **_make_shape_columns(plan.old_parcels),
@@ -71,9 +69,7 @@ def write_new_parcels(connection: sqlite3.Connection, plan: Plan) -> None:
     insert_cells(connection, "new_parcel_cells", plan.new_parcels.geometries)
 
 
-def write_parcel_links(
-    connection: sqlite3.Connection, plan: Plan, overlay: Overlay, distances: Distances
-) -> None:
+def write_parcel_links(connection: sqlite3.Connection, plan: Plan, distances: Distances) -> None:
     allocation_rows = [
         (*allocation, distance_m)
         for allocation, distance_m in zip(
@@ -81,7 +77,7 @@ def write_parcel_links(
         )
     ]
     links: dict[str, Sequence[tuple[float, ...]]] = {
-        "overlaps": overlay.overlaps,
+        "overlaps": plan.overlay.overlaps,
         "allocations": allocation_rows,
         "nearest_facilities": distances.nearest_facilities,
     }
@@ -90,10 +86,10 @@ def write_parcel_links(
         insert_rows(connection, table, ((row[0] + 1, row[1] + 1, *row[2:]) for row in rows))
 
 
-def _list_article18_flags(plan: Plan, overlay: Overlay) -> list[bool]:
+def _list_article18_flags(plan: Plan) -> list[bool]:
     """Add the old parcels whose overlaps are mainly with Article 18 new parcels."""
     balances = [0.0] * len(plan.old_parcels)
-    for old_index, new_index, ratio in overlay.overlaps:
+    for old_index, new_index, ratio in plan.overlay.overlaps:
         balances[old_index] += ratio if plan.new_parcels.records[new_index].article18 else -ratio
     return [
         record.article18 or balance > 0

@@ -24,6 +24,8 @@ def load_old_parcels(reader: LayerReader) -> Layer[OldParcelRecord]:
 def load_new_parcels(reader: LayerReader, legend: Legend) -> Layer[NewParcelRecord]:
     layer = reader.read_layer(reader.manifest.new_parcels, NewParcelRecord, (POLYGON_DIMENSION,))
     for record, location in zip(layer.records, layer.locations, strict=True):
+        if record.zoning_type in legend.zoning_types:
+            continue
         if zoning_type_id := legend.find_id(record.zoning_type):
             record.zoning_type = zoning_type_id
         elif legend.zoning_types:
@@ -63,6 +65,7 @@ def _resolve_areas(layer: Layer[ParcelT], log: ProblemLog) -> None:
             log.add_error(location, str(error))
             record.area_m2 = None
             continue
-        record.area_m2 = (area,)
+        if len(record.area_m2) > 1:
+            record.area_m2 = (area,)
         if not 1 / MAX_AREA_FACTOR <= area / polygon_area <= MAX_AREA_FACTOR:
             log.add_warning(location, f"area_m2 = {area} but the polygon has {polygon_area:.0f} m²")

@@ -1,5 +1,6 @@
 """Loads and cross-checks all the sources of a plan."""
 
+from concurrent.futures import Executor
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -16,6 +17,7 @@ from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
 from pafta.plan_builder.manifest import Manifest, load_manifest
 from pafta.plan_builder.neighbourhoods import load_neighbourhood_names
+from pafta.plan_builder.overlay import Overlay, compute_overlay
 from pafta.plan_builder.parcels import load_new_parcels, load_old_parcels
 from pafta.plan_builder.problems import Location, ProblemLog
 from pafta.plan_builder.register_check import RegisterResult, check_register
@@ -50,9 +52,10 @@ class Plan:
     bridges: Layer[records.BridgeRecord]
     facilities: Layer[records.FacilityRecord]
     buildings: Layer[records.BuildingRecord]
+    overlay: Overlay
 
 
-def load_plan(manifest_path: Path, log: ProblemLog) -> Plan:
+def load_plan(manifest_path: Path, log: ProblemLog, executor: Executor) -> Plan:
     """Return the valid features of every layer, and log the errors of the others."""
     manifest = load_manifest(manifest_path)
     reader = LayerReader(manifest, manifest_path, log)
@@ -68,10 +71,23 @@ def load_plan(manifest_path: Path, log: ProblemLog) -> Plan:
     check_control_points(reader, "old_parcels", old_parcels)
     check_control_points(reader, "new_parcels", new_parcels)
 
+    canal = load_canal(reader)
+    plan_areas = load_features(
+        reader, manifest.plan_areas, records.PlanAreaRecord, POLYGON_DIMENSION
+    )
+    # Shapely releases the GIL, so the overlay runs while the other layers are parsed.
+    overlay = executor.submit(
+        compute_overlay,
+        old_parcels.metric_geometries,
+        new_parcels.metric_geometries,
+        plan_areas.metric_geometries,
+        canal.metric_geometries[:1],
+    )
+
     register = check_register(reader, old_parcels)
     for index, area_m2 in register.areas_by_old_index.items():
-        record = old_parcels.records[index]
-        record.area_m2 = record.area_m2 or (area_m2,)
+        if old_parcels.records[index].area_m2 is None:
+            old_parcels.records[index].area_m2 = (area_m2,)
 
     allocations = load_allocations(reader, old_parcels, new_parcels)
     for allocation in allocations:
@@ -79,7 +95,6 @@ def load_plan(manifest_path: Path, log: ProblemLog) -> Plan:
         new_parcels.records[allocation.new_index].article18 = True
 
     used_ids = {record.zoning_type for record in new_parcels.records}
-    canal = load_canal(reader)
     return Plan(
         manifest=manifest,
         projection=reader.projection,
@@ -93,9 +108,7 @@ def load_plan(manifest_path: Path, log: ProblemLog) -> Plan:
         new_parcels=new_parcels,
         allocations=allocations,
         register=register,
-        plan_areas=load_features(
-            reader, manifest.plan_areas, records.PlanAreaRecord, POLYGON_DIMENSION
-        ),
+        plan_areas=plan_areas,
         roads=split_parts(
             load_features(reader, manifest.roads, records.RoadRecord, LINE_DIMENSION)
         ),
@@ -107,4 +120,5 @@ def load_plan(manifest_path: Path, log: ProblemLog) -> Plan:
         buildings=split_parts(
             load_features(reader, manifest.buildings, records.BuildingRecord, POLYGON_DIMENSION)
         ),
+        overlay=overlay.result(),
     )

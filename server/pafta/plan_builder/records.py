@@ -1,5 +1,6 @@
 """The attributes of each source layer. Only the fields declared here can enter a package."""
 
+from functools import cached_property
 from typing import Annotated, ClassVar, Literal, NamedTuple, TypeVar
 
 from pydantic import BaseModel, BeforeValidator, Field
@@ -68,7 +69,7 @@ class CadastralRecord(Record):
     block: Integer = NO_BLOCK
     parcel: PositiveInteger
 
-    @property
+    @cached_property
     def number(self) -> ParcelNumber:
         return make_parcel_number(self.neighbourhood, self.block, self.parcel)
 
@@ -104,7 +105,7 @@ class NewParcelRecord(ParcelRecord):
     side_setback_m: Setback = None
     plan_note: TurkishText | None = None
 
-    @property
+    @cached_property
     def number(self) -> ParcelNumber | None:
         """The full number. Parks and other public land often have none."""
         if self.neighbourhood is None or not self.parcel:

@@ -106,9 +106,8 @@ def _read_features(
         _validate_match(match, column_names)
     prefix = f"layer {layer_name} " if len(source.layer) > 1 else ""
     feature_names = [f"{prefix}feature {feature_id}" for feature_id in feature_ids.tolist()]
-    cells = zip(feature_names, *(column.tolist() for column in columns), strict=True)
     return SourceTable(
-        rows=[_make_row(row[1:], match) for row in cells],
+        rows=_make_rows([column.tolist() for column in columns], len(feature_ids), match),
         feature_names=feature_names,
         geometries=None if geometries is None else shapely.from_wkb(geometries, on_invalid="fix"),
         crs=metadata["crs"],
@@ -168,16 +167,19 @@ def _read_grid(
     header_index, match = _find_header(grid.values(), source, record_type)
     (_, header), *body = list(grid.items())[header_index:]
     _validate_match(match, header)
-    rows = {}
     for row_name, cells in body:
-        if any(cell and cell.strip() for cell in cells[len(header) :]):
+        if len(cells) > len(header) and any(map(convert_to_text, cells[len(header) :])):
             raise UnreadableFileError(
                 f"{row_name} has more cells than the header; quote values that contain commas"
             )
-        row = _make_row([*cells, *[None] * (len(header) - len(cells))], match)
-        if row and cells != header and not _is_total_row(cells):
-            rows[row_name] = row
-    return SourceTable(rows=list(rows.values()), feature_names=list(rows))
+    data = {name: cells for name, cells in body if cells != header and not _is_total_row(cells)}
+    # The header pads short rows to its own length.
+    columns = [column[1:] for column in itertools.zip_longest(header, *data.values())]
+    rows = dict(zip(data, _make_rows(columns, len(data), match), strict=True))
+    return SourceTable(
+        rows=[row for row in rows.values() if row],
+        feature_names=[name for name, row in rows.items() if row],
+    )
 
 
 def _is_total_row(cells: Sequence[str | None]) -> bool:
@@ -194,17 +196,18 @@ def _validate_match(match: FieldMatch, column_names: Sequence[str | None]) -> No
         raise UnreadableFileError(f"column {match.repeated_columns[0]!r} appears more than once")
 
 
-def _make_row(cells: Sequence[object], match: FieldMatch) -> Row:
-    row = {}
+def _make_rows(columns: Sequence[Sequence[object]], row_count: int, match: FieldMatch) -> list[Row]:
+    rows: list[Row] = [{} for _ in range(row_count)]
     for field_name, indices in match.column_indices.items():
-        for index in indices:
-            if (text := convert_to_text(cells[index])) is not None:
-                row[field_name] = text
-                break
+        for index in reversed(indices):
+            for row, text in zip(rows, map(convert_to_text, columns[index]), strict=True):
+                if text is not None:
+                    row[field_name] = text
     for field_name, index in match.qualifier_indices.items():
-        qualifier = fold_text(str(cells[index]))
-        if qualifier == "serbest":
-            row[field_name] = qualifier
-        elif qualifier == "gecerlidegil":
-            row.pop(field_name, None)
-    return row
+        for row, value in zip(rows, columns[index], strict=True):
+            qualifier = fold_text(str(value))
+            if qualifier == "serbest":
+                row[field_name] = qualifier
+            elif qualifier == "gecerlidegil":
+                row.pop(field_name, None)
+    return rows

@@ -3,8 +3,10 @@
 Each parser takes non-empty text, and raises ValueError with the expected form.
 """
 
+import math
 import re
 import unicodedata
+from functools import lru_cache
 from typing import Literal
 
 from pafta.plan_package.identifiers import (
@@ -19,16 +21,20 @@ Right = float | Literal["unrestricted"] | None
 AreaCandidates = tuple[float, ...]
 
 _EMPTY_MARKERS = frozenset({"", "-", "--", "---", "–", "—", "null", "<null>", "nan", "n/a"})
+_BLANK_REPLACEMENTS = str.maketrans({"\xa0": " ", "\u202f": " ", "\r": None, "\x00": None})
 _TRUE_WORDS = frozenset({"1", "true", "t", "yes", "y", "evet", "e", "var", "x"})
 _FALSE_WORDS = frozenset({"0", "false", "f", "no", "n", "hayir", "h", "yok"})
 _UNRESTRICTED_WORDS = frozenset({"serbest", "unrestricted"})
 
 _INTEGER = re.compile(r"([0-9]{1,9})(?:[.,]0{1,2}|[.,]0{4,})?")
-_DECIMAL = re.compile(r"[0-9]{1,9}(?:[.,][0-9]+)?|[.,][0-9]+")
+_GROUPED_INTEGER = re.compile(r"([1-9][0-9]{0,2})[., ](?!000)([0-9]{3})")
+# The exponent is the form that spreadsheets write: 2.2055E+03.
+_DECIMAL = re.compile(r"[0-9]{1,9}(?:[.,][0-9]+(?:[Ee][+-]0[0-8])?)?|[.,][0-9]+")
 _GROUPED_DECIMAL = re.compile(
     r"(?P<integer>[1-9][0-9]{0,2}(?P<separator>[., '])[0-9]{3}(?:(?P=separator)[0-9]{3}){0,2})"
     r"(?:(?!(?P=separator))[.,](?P<fraction>[0-9]+))?"
 )
+_PLAIN_AREA = re.compile(r"[1-9][0-9]{0,8}(?:\.[0-9]{1,2})?")
 _LENGTH_UNIT = re.compile(r" ?(m|mt|metre)\.?$", re.IGNORECASE)
 _STOREY_UNIT = re.compile(r" ?kat$", re.IGNORECASE)
 _AREA_UNIT = re.compile(r" ?m[2²]$", re.IGNORECASE)
@@ -36,18 +42,30 @@ _AREA_UNIT = re.compile(r" ?m[2²]$", re.IGNORECASE)
 _MISDECODED_LETTER = re.compile("[ýÝþÞðÐÃÄÅ\ufffd\x80-\x9f]")
 
 
+# Columns repeat a few values thousands of times.
+_memoize = lru_cache(maxsize=4096)
+
+
 def convert_to_text(value: object) -> str | None:
     """Return a source value as trimmed text, or None if it states nothing."""
-    if value is None:
-        return None
     if isinstance(value, float):
-        # Six decimals drop the binary noise of values such as 0.30000001192.
-        text = f"{value:.6f}".rstrip("0").removesuffix(".")
-    else:
-        text = unicodedata.normalize("NFC", str(value)).replace("\xa0", " ").strip()
-    return None if text.lower() in _EMPTY_MARKERS else text
+        return None if math.isnan(value) else _format_float(value)
+    return None if value is None else _clean_text(str(value))
 
 
+@_memoize
+def _format_float(value: float) -> str:
+    # Six decimals drop the binary noise of values such as 0.30000001192.
+    return f"{value:.6f}".rstrip("0").removesuffix(".")
+
+
+@_memoize
+def _clean_text(text: str) -> str | None:
+    cleaned = unicodedata.normalize("NFC", text).translate(_BLANK_REPLACEMENTS).strip()
+    return None if cleaned.lower() in _EMPTY_MARKERS else cleaned
+
+
+@_memoize
 def parse_turkish_text(text: str) -> str:
     if _MISDECODED_LETTER.search(text):
         raise ValueError(
@@ -57,6 +75,7 @@ def parse_turkish_text(text: str) -> str:
     return text
 
 
+@_memoize
 def parse_neighbourhood_name(text: str) -> str:
     name = strip_neighbourhood_suffix(" ".join(parse_turkish_text(text).split()))
     if "?" in name:
@@ -66,8 +85,11 @@ def parse_neighbourhood_name(text: str) -> str:
     return name
 
 
+@_memoize
 def parse_integer(text: str) -> int:
-    """Parse "142", "0142" or "142.0". "142.000" could be 142000, so it is refused."""
+    """Parse "142", "0142", "142.0" or "1.142". "142.000" is ambiguous, so it is refused."""
+    if grouped := _GROUPED_INTEGER.fullmatch(text):
+        return int(grouped[1] + grouped[2])
     match = _INTEGER.fullmatch(text)
     if match is None:
         raise ValueError("expected a whole number of at most 9 digits, without separators")
@@ -81,10 +103,12 @@ def parse_decimal(text: str) -> float:
     return float(text.replace(",", "."))
 
 
+@_memoize
 def parse_length(text: str) -> float:
     return parse_decimal(_LENGTH_UNIT.sub("", text))
 
 
+@_memoize
 def parse_setback(text: str) -> float | None:
     """A package has no unrestricted setback, so "Serbest" states no distance."""
     return None if fold_text(text) in _UNRESTRICTED_WORDS else parse_length(text)
@@ -92,7 +116,9 @@ def parse_setback(text: str) -> float | None:
 
 def parse_area(text: str) -> AreaCandidates | None:
     """Return the possible values of an area in m². Exports write 0 for an unknown area."""
-    number = _AREA_UNIT.sub("", text).replace("\u202f", " ")
+    if _PLAIN_AREA.fullmatch(text):
+        return (float(text),)
+    number = _AREA_UNIT.sub("", text)
     candidates = []
     if _DECIMAL.fullmatch(number):
         candidates.append(parse_decimal(number))
@@ -118,6 +144,7 @@ def resolve_area(candidates: AreaCandidates, reference_m2: float, max_factor: fl
     )
 
 
+@_memoize
 def parse_right(text: str) -> Right:
     """Parse a building right such as "1,50", "E=1.50" or "Serbest".
 
@@ -129,12 +156,14 @@ def parse_right(text: str) -> Right:
     return parse_decimal(value) or None
 
 
+@_memoize
 def parse_height(text: str) -> Right:
     if _STOREY_UNIT.search(text):
         raise ValueError("expected metres; a number of storeys belongs in storey_count")
     return parse_right(_LENGTH_UNIT.sub("", text))
 
 
+@_memoize
 def parse_coverage(text: str) -> Right:
     is_percentage = "%" in text
     coverage = parse_right(text.strip("% "))
@@ -146,6 +175,7 @@ def parse_coverage(text: str) -> Right:
     return ratio
 
 
+@_memoize
 def parse_storey_count(text: str) -> Right:
     storey_count = parse_right(_STOREY_UNIT.sub("", text))
     if isinstance(storey_count, float) and not storey_count.is_integer():
@@ -153,6 +183,7 @@ def parse_storey_count(text: str) -> Right:
     return storey_count
 
 
+@_memoize
 def parse_boolean(text: str) -> bool:
     word = slugify_text(text)
     if word not in _TRUE_WORDS | _FALSE_WORDS:

@@ -18,7 +18,7 @@ class NationalZoningType(ZoningTypeRecord):
 
 
 class Legend:
-    """Zoning types, found by id or by any unambiguous spelling of their id or Turkish name."""
+    """Zoning types, found by any unambiguous spelling of their id or Turkish name."""
 
     def __init__(self, name: str, zoning_types: dict[str, ZoningTypeRecord]) -> None:
         self.name = name
@@ -32,8 +32,6 @@ class Legend:
                 self._ids_by_key[key].add(zoning_type.id)
 
     def find_id(self, text: str) -> str | None:
-        if text in self.zoning_types:
-            return text
         ids = self._ids_by_key.get(_make_name_key(text), set())
         return min(ids) if len(ids) == 1 else None
 

@@ -121,6 +121,12 @@ def _validate_database(connection: sqlite3.Connection, path: Path) -> None:
         raise PackageError(
             f"{path}: unsupported package format {format_version}, expected {FORMAT_VERSION}"
         )
+    # SQLite reads the missing end of a truncated last page as zeros.
+    (expected_size,) = connection.execute(
+        "SELECT page_count * page_size FROM pragma_page_count, pragma_page_size"
+    ).fetchone()
+    if (size := path.stat().st_size) != expected_size:
+        raise PackageError(f"{path}: file has {size} bytes, expected {expected_size}")
     (integrity_result,) = connection.execute("PRAGMA integrity_check(1)").fetchone()
     if integrity_result != "ok":
         raise PackageError(f"{path}: integrity check failed: {integrity_result}")

@@ -18,6 +18,7 @@ from pafta.plan_builder import values
         ("3.429,93 m²", 3429.93),
         ("1234.567", 1234.567),
         ("0,125", 0.125),
+        ("2.2055E+03", 2205.5),
     ],
 )
 def test_area_has_one_candidate(text, expected):
@@ -64,6 +65,15 @@ def test_ambiguous_area_resolves_to_the_decimal_for_a_tiny_polygon():
 @pytest.mark.parametrize("text", ["142", "0142", "142.0", "142,00"])
 def test_integer_spellings(text):
     assert values.parse_integer(text) == 142
+
+
+@pytest.mark.parametrize("text", ["1.142", "1,142", "1 142"])
+def test_integer_may_have_a_thousands_separator(text):
+    assert values.parse_integer(text) == 1142
+
+
+def test_fixed_width_padding_is_removed():
+    assert values.convert_to_text(" Park\x00\x00") == "Park"
 
 
 @pytest.mark.parametrize("text", ["142/7", "1.5", "-3", "1e3", "142.000", "1" * 20, "١٤٢"])
