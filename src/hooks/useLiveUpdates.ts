@@ -1,0 +1,50 @@
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useServices } from '../platform/services';
+import { connectLiveUpdates } from '../services/liveUpdates';
+import { useAppStore, useStores } from '../stores/storesContext';
+import { getRequestsKey } from './useBuyerRequests';
+import { LISTINGS_KEY } from './useListings';
+
+/** The events of a bulk change within this time cause one refetch. */
+const LISTINGS_REFETCH_DELAY_MS = 500;
+
+/** Refetches what the server announces as changed, while the app is online and in front. */
+export function useLiveUpdates(): void {
+  const { apiBaseUrl } = useServices().config;
+  const { auth, planUpdate } = useStores();
+  const queryClient = useQueryClient();
+  const session = useAppStore('auth', (state) => state.session);
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+
+  useEffect(() => {
+    if (!isOnline || !isFocused) return;
+    let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+    const disconnect = connectLiveUpdates({
+      apiBaseUrl,
+      token: session?.token,
+      onTokenRejected: (token) => void auth.getState().expireToken(token),
+      // The server replays nothing, so a new connection counts as a change.
+      onMessage({ type }) {
+        if (type === 'ready' || type === 'listingChanged') {
+          refetchTimer ??= setTimeout(() => {
+            refetchTimer = undefined;
+            void queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
+          }, LISTINGS_REFETCH_DELAY_MS);
+        } else if (session && (type === 'authenticated' || type === 'requestChanged')) {
+          void queryClient.invalidateQueries({ queryKey: getRequestsKey(session.accountId) });
+        } else if (type === 'planPublished') {
+          void planUpdate.getState().checkForUpdate();
+        }
+      },
+    });
+
+    return () => {
+      clearTimeout(refetchTimer);
+      disconnect();
+    };
+  }, [apiBaseUrl, auth, planUpdate, queryClient, session, isOnline, isFocused]);
+}
