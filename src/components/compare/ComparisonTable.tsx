@@ -8,19 +8,20 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { ColorChip } from '../common/ColorChip';
 import { Divider } from '../common/Divider';
-import { Icon } from '../common/Icon';
 
 function Cell({ cell, parcelName }: { cell: ComparisonCell; parcelName: string }) {
   const label = [parcelName, cell.text, cell.detail].filter(Boolean).join(', ');
   return (
     <View accessible aria-label={label} style={styles.cell}>
       {cell.legendColor !== undefined && <ColorChip color={cell.legendColor} />}
-      <View style={styles.value}>
-        <AppText weight="bold" tone={cell.isBest ? 'success' : 'text'} style={styles.text}>
-          {cell.text}
-        </AppText>
-        {cell.isBest && <Icon name="check" size={14} tone="success" />}
-      </View>
+      <AppText
+        variant={cell.legendColor === undefined ? 'body' : 'caption'}
+        weight="bold"
+        tone={cell.isBest ? 'success' : 'text'}
+        android_hyphenationFrequency="normal"
+      >
+        {cell.isBest ? `${cell.text} ✓` : cell.text}
+      </AppText>
       {cell.detail && (
         <AppText variant="caption" tone="secondaryText">
           {cell.detail}
@@ -57,6 +58,4 @@ const styles = StyleSheet.create({
   row: { gap: 6 },
   cells: { flexDirection: 'row', gap: spacing.small },
   cell: { flex: 1, gap: 2 },
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  text: { flexShrink: 1 },
 });

@@ -13,17 +13,21 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { ScreenHeader } from '../common/ScreenHeader';
 
-const PINNED_MAX_FONT_SCALE = 1.3;
+const PINNED_MAX_FONT_SCALE = 1.2;
 const NO_VALUE = '–';
 
-function FactTile({ label, value, flex }: LabelledValue & { flex: number }) {
-  const fittedText = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_MAX_FONT_SCALE };
+/** Tiles never truncate. When space is short, the wide tile wraps its label. */
+function FactTile({ label, value, isWide }: LabelledValue & { isWide?: boolean }) {
   return (
-    <View accessible aria-label={`${label} ${value}`} style={[styles.tile, { flexGrow: flex }]}>
-      <AppText variant="label" {...fittedText}>
+    <View
+      accessible
+      aria-label={`${label} ${value}`}
+      style={[styles.tile, isWide && styles.wideTile]}
+    >
+      <AppText variant="label" maxFontSizeMultiplier={1}>
         {label}
       </AppText>
-      <AppText variant="heading" {...fittedText}>
+      <AppText variant="heading" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
         {value}
       </AppText>
     </View>
@@ -56,13 +60,9 @@ export function ParcelHeader({ oldParcelId, oldParcel, hasArticle18Badge }: Parc
       trailing={hasArticle18Badge && <Badge label={t('common.article18')} />}
     >
       <View style={styles.tiles}>
-        <FactTile
-          flex={1}
-          label={t('common.block')}
-          value={block === NO_BLOCK ? NO_VALUE : String(block)}
-        />
-        <FactTile flex={1} label={t('common.parcel')} value={String(parcel)} />
-        <FactTile flex={1.4} {...area} />
+        <FactTile label={t('common.block')} value={block === NO_BLOCK ? NO_VALUE : String(block)} />
+        <FactTile label={t('common.parcel')} value={String(parcel)} />
+        <FactTile isWide {...area} />
       </View>
     </ScreenHeader>
   );
@@ -71,11 +71,13 @@ export function ParcelHeader({ oldParcelId, oldParcel, hasArticle18Badge }: Parc
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.small },
   tile: {
-    flexShrink: 1,
-    paddingHorizontal: 10,
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.small,
     paddingVertical: 6,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.rule,
   },
+  wideTile: { flexGrow: 1.4, flexShrink: 1 },
 });
