@@ -5,6 +5,7 @@ import { colors, type SurfaceName, surfaces } from '../theme/colors';
 import { sizes } from '../theme/metrics';
 import { createSectionCanvas, type SectionCanvas } from './sectionCanvas';
 import { createEdgeLabels, renderLabels } from './sectionLabels';
+import { placeMarkers, type SectionMarker } from './sectionMarkers';
 
 const DIMMED_OPACITY = 0.34;
 const DEFAULT_OPACITY = 0.9;
@@ -21,6 +22,10 @@ export interface PlanSectionOptions {
   allocatedRowIds?: number[];
   /** Labels the edges of the old parcel or, without one, of the allocated parcels. */
   edgeLabels?: { fontFamily: string; formatLength: (lengthM: number) => string };
+  /** In order of priority. */
+  markers?: SectionMarker[];
+  /** Returns SVG elements to draw over the plan, such as a scale bar. */
+  renderOverlay?: (pointsPerMetre: number) => string;
 }
 
 /** Draws one path for each colour, since a native SVG view is slow with many elements. */
@@ -85,11 +90,15 @@ export function renderPlanSection(section: PlanSection, options: PlanSectionOpti
     const path = canvas.traceArea(oldGeometry);
     layers.push(renderOutline(path, colors.oldParcelOutline, sizes.oldParcelOutline));
   }
+  if (options.renderOverlay) layers.push(options.renderOverlay(pointsPerMetre));
+  const markers = placeMarkers(canvas, options.markers ?? []);
+  layers.push(...markers.map((marker) => marker.svg));
   if (edgeLabels) {
     const labels = (oldGeometry ? [oldGeometry] : allocatedGeometries).flatMap((geometry) =>
       createEdgeLabels(canvas, geometry, edgeLabels.formatLength),
     );
-    layers.push(renderLabels(labels, edgeLabels.fontFamily));
+    const markerPoints = markers.map((marker) => marker.point);
+    layers.push(renderLabels(labels, markerPoints, edgeLabels.fontFamily));
   }
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" ` +
