@@ -39,7 +39,7 @@ def simplify_shapes(shapes: Shapes, tolerance_m: float) -> Shapes:
 
 
 def merge_polygons(shapes: Shapes, gap_m: float, growth_m: float, tolerance_m: float) -> Shapes:
-    """Merge the polygons of one style that are at most `gap_m` apart, and grow them by `growth_m`."""
+    """Merge polygons of one style that are at most `gap_m` apart, and grow them by `growth_m`."""
     labels = _label_components(shapes, gap_m)
     order = np.argsort(labels, kind="stable")
     groups = shapely.geometrycollections(shapes.geometries[order], indices=labels[order])
