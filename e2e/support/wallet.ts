@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { FakeBillingSettings } from '../../dev/fakeBilling';
 import type { Wallet } from '../../src/domain/wallet/wallet';
 import { createWallet } from '../../src/testing/walletFixtures';
 
@@ -10,6 +11,11 @@ const WALLET_STORAGE_KEY = 'pafta.wallet';
 /** A `storage` entry: `openApp(page, { storage: createWalletStorage(WALLETS.vip) })`. */
 export function createWalletStorage(overrides: Partial<Wallet>) {
   return { [WALLET_STORAGE_KEY]: { version: 1, state: createWallet(overrides) } };
+}
+
+/** A `storage` entry with the fake billing's delay and outcome. */
+export function createBillingStorage(settings: FakeBillingSettings) {
+  return { 'pafta.dev.billing': { version: 1, state: settings } };
 }
 
 /** Returns the stored wallet, or null if the app has never written it. */

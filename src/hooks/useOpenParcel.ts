@@ -72,11 +72,8 @@ export function useOpenParcel(): (request: OpenParcelRequest) => Promise<void> {
       if (outcome === 'unlocked') {
         const { wallet, now } = stores.wallet.getState();
         const isResultUnlocked = isUnlocked(wallet, { oldParcelId, destination: 'Result' }, now);
-        const routes = buildParcelStack(
-          navigation.getRootState().routes,
-          request,
-          isResultUnlocked,
-        );
+        const currentRoutes = navigation.getRootState()?.routes ?? [];
+        const routes = buildParcelStack(currentRoutes, request, isResultUnlocked);
         navigation.resetRoot({ index: routes.length - 1, routes });
         haptics.trigger('success');
       } else if (outcome === 'locked') {

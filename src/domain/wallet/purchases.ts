@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
 import { enqueueEntry } from './balance';
 import { isPack } from './products';
@@ -7,6 +7,8 @@ import type { Order, Purchase, Wallet } from './wallet';
 
 /** How far the store's time of a purchase may lie from the device's time of its order. */
 const ORDER_TOLERANCE_MS = millisecondsInDay;
+/** An order this old that billing does not know was never paid. */
+const ORDER_LIFETIME_MS = millisecondsInWeek;
 
 export function openOrder(wallet: Wallet, order: Order): Wallet {
   return { ...wallet, openOrders: [...wallet.openOrders, order] };
@@ -40,8 +42,10 @@ function restorePurchase(wallet: Wallet, purchase: Purchase): Wallet {
  * Applies the subscriptions among `purchases`, and the packs whose order was interrupted on this
  * device. Any other pack was credited where it was bought, and arrives through the account.
  */
-export function restorePurchases(wallet: Wallet, purchases: Purchase[]): Wallet {
-  return purchases.reduce(restorePurchase, wallet);
+export function restorePurchases(wallet: Wallet, purchases: Purchase[], now: number): Wallet {
+  const restoredWallet = purchases.reduce(restorePurchase, wallet);
+  const unpaidOrders = restoredWallet.openOrders.filter(({ at }) => now - at > ORDER_LIFETIME_MS);
+  return unpaidOrders.reduce(closeOrder, restoredWallet);
 }
 
 /** Whether billing may know an outcome that the wallet lacks: of an order, or of a renewal. */

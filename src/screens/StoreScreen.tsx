@@ -1,0 +1,5 @@
+import { StoreLayout } from '../components/store/StoreLayout';
+
+export function StoreScreen() {
+  return <StoreLayout />;
+}
