@@ -31,7 +31,7 @@ def load_allocations(
         return []
     old_indices, new_indices = index_by_number(old_parcels), index_by_number(new_parcels)
     old_areas, new_areas = list_areas(old_parcels), list_areas(new_parcels)
-    rows: dict[Location, Allocation] = {}
+    rows: list[tuple[Location, Allocation]] = []
     for record, location in zip(layer.records, layer.locations, strict=True):
         old_index = old_indices.get(record.old_number)
         new_index = new_indices.get(record.new_number)
@@ -44,18 +44,18 @@ def load_allocations(
         reference_m2 = min(old_areas[old_index], new_areas[new_index])
         try:
             area_m2 = resolve_area(record.allocated_area_m2, reference_m2, MAX_AREA_FACTOR)
-            rows[location] = Allocation(old_index, new_index, area_m2)
+            rows.append((location, Allocation(old_index, new_index, area_m2)))
         except ValueError as error:
             reader.log.add_error(location, str(error))
 
     tolerance_ratio = reader.manifest.register_tolerance_ratio
-    old_shares = [(location, row.old_index, row.area_m2) for location, row in rows.items()]
-    new_shares = [(location, row.new_index, row.area_m2) for location, row in rows.items()]
+    old_shares = [(location, row.old_index, row.area_m2) for location, row in rows]
+    new_shares = [(location, row.new_index, row.area_m2) for location, row in rows]
     _validate_totals("old", old_parcels, old_areas, old_shares, tolerance_ratio, reader.log)
     _validate_totals("new", new_parcels, new_areas, new_shares, tolerance_ratio, reader.log)
 
     areas_by_pair = defaultdict(list)
-    for old_index, new_index, area_m2 in rows.values():
+    for _, (old_index, new_index, area_m2) in rows:
         areas_by_pair[old_index, new_index].append(area_m2)
     return [
         Allocation(*pair, round(math.fsum(areas), 2))

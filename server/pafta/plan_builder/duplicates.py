@@ -3,8 +3,6 @@
 from collections import defaultdict
 from collections.abc import Hashable
 
-import shapely
-
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.problems import ProblemLog
 from pafta.plan_builder.records import ParcelT
@@ -17,10 +15,9 @@ MIN_MISMATCHED_DISTANCE_M = 10_000
 
 def find_unique_indices(layer: Layer[ParcelT], log: ProblemLog) -> list[int]:
     """Return one index for each parcel number, and for each polygon without a number."""
-    shapes = shapely.to_wkb(layer.geometries)
     groups: dict[Hashable, list[int]] = defaultdict(list)
     for index, record in enumerate(layer.records):
-        groups[record.number or shapes[index]].append(index)
+        groups[record.number or layer.geometries[index].wkb].append(index)
     return [
         indices[0] if len(indices) == 1 else _merge_duplicates(layer, indices, log)
         for indices in groups.values()

@@ -47,8 +47,15 @@ def copy_geometries(geometries: GeometryArray) -> GeometryArray:
     return shapely.force_2d(geometries)
 
 
-def round_coordinates(geometries: GeometryArray) -> GeometryArray:
-    return shapely.transform(geometries, lambda points: points.round(COORDINATE_DECIMALS))
+def convert_to_package_points(points: FloatArray, source_crs: str) -> FloatArray:
+    """Convert to WGS 84, rounded as the package stores it."""
+    return transform_points(points, source_crs, WGS84).round(COORDINATE_DECIMALS)
+
+
+def convert_to_package_geometries(geometries: GeometryArray, source_crs: str) -> GeometryArray:
+    return shapely.transform(
+        geometries, lambda points: convert_to_package_points(points, source_crs)
+    )
 
 
 @dataclass(frozen=True)
@@ -61,8 +68,7 @@ class Projection:
         return transform_geometries(geometries, WGS84, self.metric_crs)
 
     def to_wgs84(self, metric_geometries: GeometryArray) -> GeometryArray:
-        """Convert to WGS 84, rounded as the package stores it."""
-        return round_coordinates(transform_geometries(metric_geometries, self.metric_crs, WGS84))
+        return convert_to_package_geometries(metric_geometries, self.metric_crs)
 
 
 def extract_polygons(geometry: shapely.Geometry) -> shapely.Geometry:

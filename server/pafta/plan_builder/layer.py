@@ -8,7 +8,7 @@ from typing import Generic, TypeVar
 import numpy as np
 import shapely
 
-from pafta.plan_builder.geometry import GeometryArray, Projection
+from pafta.plan_builder.geometry import GeometryArray, Projection, convert_to_package_points
 from pafta.plan_builder.problems import Location
 from pafta.plan_builder.records import Record
 
@@ -51,8 +51,9 @@ class Layer(Generic[RecordT]):
     @cached_property
     def label_coordinates(self) -> list[list[float]]:
         """The longitude and latitude of a point inside each feature."""
-        points = self.projection.to_wgs84(self.metric_label_points)
-        coordinates: list[list[float]] = shapely.get_coordinates(points).tolist()
+        metric_points = shapely.get_coordinates(self.metric_label_points)
+        points = convert_to_package_points(metric_points, self.projection.metric_crs)
+        coordinates: list[list[float]] = points.tolist()
         return coordinates
 
     @cached_property

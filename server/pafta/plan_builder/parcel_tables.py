@@ -1,7 +1,6 @@
 """Writes the parcels, and the tables that link them."""
 
 import sqlite3
-from collections.abc import Sequence
 from operator import attrgetter
 
 import shapely
@@ -70,30 +69,31 @@ def write_new_parcels(connection: sqlite3.Connection, plan: Plan) -> None:
 
 
 def write_parcel_links(connection: sqlite3.Connection, plan: Plan, distances: Distances) -> None:
-    allocation_rows = [
-        (*allocation, distance_m)
-        for allocation, distance_m in zip(
+    overlap_rows = ((old + 1, new + 1, ratio) for old, new, ratio in plan.overlay.overlaps)
+    allocation_rows = (
+        (old + 1, new + 1, area_m2, distance_m)
+        for (old, new, area_m2), distance_m in zip(
             plan.allocations, distances.moved_distances_m, strict=True
         )
-    ]
-    links: dict[str, Sequence[tuple[float, ...]]] = {
-        "overlaps": plan.overlay.overlaps,
-        "allocations": allocation_rows,
-        "nearest_facilities": distances.nearest_facilities,
-    }
-    for table, rows in links.items():
-        # The first two items of each row are layer indices, which become row ids.
-        insert_rows(connection, table, ((row[0] + 1, row[1] + 1, *row[2:]) for row in rows))
+    )
+    facility_rows = (
+        (old + 1, facility + 1, distance_m)
+        for old, facility, distance_m in distances.nearest_facilities
+    )
+    insert_rows(connection, "overlaps", overlap_rows)
+    insert_rows(connection, "allocations", allocation_rows)
+    insert_rows(connection, "nearest_facilities", facility_rows)
 
 
 def _list_article18_flags(plan: Plan) -> list[bool]:
-    """Add the old parcels whose overlaps are mainly with Article 18 new parcels."""
+    """Flag parcels that say so, have allocations, or mainly overlap Article 18 new parcels."""
+    allocated_indices = {allocation.old_index for allocation in plan.allocations}
     balances = [0.0] * len(plan.old_parcels)
     for old_index, new_index, ratio in plan.overlay.overlaps:
         balances[old_index] += ratio if plan.new_parcels.records[new_index].article18 else -ratio
     return [
-        record.article18 or balance > 0
-        for record, balance in zip(plan.old_parcels.records, balances, strict=True)
+        record.article18 or index in allocated_indices or balances[index] > 0
+        for index, record in enumerate(plan.old_parcels.records)
     ]
 
 

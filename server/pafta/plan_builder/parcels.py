@@ -1,7 +1,5 @@
 """Loads old and new parcels: unique, with resolved areas, in an order that ignores the source's."""
 
-import shapely
-
 from pafta.plan_builder.duplicates import find_unique_indices
 from pafta.plan_builder.geometry import POLYGON_DIMENSION
 from pafta.plan_builder.layer import Layer
@@ -34,10 +32,12 @@ def load_new_parcels(reader: LayerReader, legend: Legend) -> Layer[NewParcelReco
             )
     _resolve_areas(layer, reader.log)
     indices = find_unique_indices(layer, reader.log)
-    shapes = shapely.to_wkb(layer.geometries)
-    return layer.select(
-        sorted(indices, key=lambda index: (layer.records[index].number or (), shapes[index]))
-    )
+
+    def make_sort_key(index: int) -> tuple[tuple[str | int, ...], bytes]:
+        number = layer.records[index].number
+        return (number, b"") if number else ((), layer.geometries[index].wkb)
+
+    return layer.select(sorted(indices, key=make_sort_key))
 
 
 def index_by_number(layer: Layer[ParcelT]) -> dict[ParcelNumber, int]:

@@ -91,7 +91,6 @@ def load_plan(manifest_path: Path, log: ProblemLog, executor: Executor) -> Plan:
 
     allocations = load_allocations(reader, old_parcels, new_parcels)
     for allocation in allocations:
-        old_parcels.records[allocation.old_index].article18 = True
         new_parcels.records[allocation.new_index].article18 = True
 
     used_ids = {record.zoning_type for record in new_parcels.records}

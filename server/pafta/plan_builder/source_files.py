@@ -84,18 +84,22 @@ def read_tables(
 def _select_layers(path: Path, source: Source) -> list[str | None]:
     if source.layer:
         return list(source.layer)
+    suffix = path.suffix.lower()
     # A GeoJSON file has one layer, and listing it would parse the whole file again.
-    if path.suffix.lower() not in (".geojson", ".json"):
-        layer_names = [name for name, _ in pyogrio.list_layers(path) if name != "layer_styles"]
-        if len(layer_names) > 1:
-            raise UnreadableFileError(f"file has several layers; set layer to any of {layer_names}")
-    return [None]
+    if suffix in (".geojson", ".json"):
+        return [None]
+    # list_layers takes no WRITE_GFS option, so it gets a GML file's content instead of its path.
+    layers = pyogrio.list_layers(path.read_bytes() if suffix == ".gml" else path)
+    layer_names = [name for name, _ in layers if name != "layer_styles"]
+    if len(layer_names) > 1:
+        raise UnreadableFileError(f"file has several layers; set layer to any of {layer_names}")
+    return layer_names or [None]
 
 
 def _read_features(
     path: Path, layer_name: str | None, source: Source, record_type: type[Record]
 ) -> SourceTable:
-    # GDAL would otherwise write a schema file beside a GML source.
+    # GDAL would otherwise cache a GML schema beside the file, and could apply it to a newer export.
     options = {"WRITE_GFS": "NO"} if path.suffix.lower() == ".gml" else {}
     metadata, feature_ids, geometries, columns = pyogrio.raw.read(
         path, layer=layer_name, encoding=source.encoding, force_2d=True, return_fids=True, **options

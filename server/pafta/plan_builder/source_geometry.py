@@ -12,10 +12,10 @@ from pafta.plan_builder.geometry import (
     WGS84,
     FloatArray,
     GeometryArray,
+    convert_to_package_geometries,
     extract_polygons,
     is_same_crs,
     normalize_polygons,
-    round_coordinates,
     transform_geometries,
     transform_points,
 )
@@ -42,14 +42,16 @@ class GeometryValidator:
         self._reject_wrong_dimensions(geometries, dimensions)
         self._reject_outside_bounds(geometries, crs)
         self._repair_polygons(geometries)
-        geographic = transform_geometries(geometries, crs, WGS84)
+        rounded = convert_to_package_geometries(geometries, crs)
         if is_same_crs(crs, self.manifest.metric_crs):
-            return geometries, round_coordinates(geographic)
+            return geometries, rounded
+        # Going through WGS 84 applies the same datum shift as the stored coordinates have.
+        geographic = transform_geometries(geometries, crs, WGS84)
         metric = transform_geometries(geographic, WGS84, self.manifest.metric_crs)
         # Projecting can push a vertex across an edge that it touched.
         is_invalid = ~shapely.is_valid(metric) & ~shapely.is_missing(metric)
         metric[is_invalid] = _make_valid(metric[is_invalid])
-        return metric, round_coordinates(geographic)
+        return metric, rounded
 
     def _reject(self, geometries: GeometryArray, index: int, cause: str) -> None:
         self.log.add_error(self.locations[index], cause)

@@ -1,5 +1,6 @@
 """Bulk inserts into a package."""
 
+import itertools
 import json
 import sqlite3
 from collections.abc import Iterable, Mapping, Sequence
@@ -10,24 +11,34 @@ import shapely
 from pafta.plan_builder.geometry import GeometryArray
 
 CELL_SIZE_DEGREES = 0.004
+ROWS_PER_STATEMENT = 200
 
 Columns = Mapping[str, Iterable[object]]
 
 
 def insert_rows(
-    connection: sqlite3.Connection, table: str, rows: Iterable[Sequence[object]]
+    connection: sqlite3.Connection,
+    table: str,
+    rows: Iterable[Sequence[object]],
+    column_names: Sequence[str] = (),
 ) -> None:
-    """Insert rows that have a value for every column of `table`, in the schema's order."""
-    column_count = len(connection.execute(f"SELECT * FROM {table} LIMIT 0").description)
-    connection.executemany(f"INSERT INTO {table} VALUES ({', '.join('?' * column_count)})", rows)
+    """Insert rows with a value for each of `column_names`, by default the schema's columns.
+
+    One statement takes many rows, which is faster than executemany.
+    """
+    target = f"{table} ({', '.join(column_names)})" if column_names else table
+    iterator = iter(rows)
+    while batch := list(itertools.islice(iterator, ROWS_PER_STATEMENT)):
+        placeholders = f"({','.join('?' * len(batch[0]))})"
+        connection.execute(
+            f"INSERT INTO {target} VALUES {','.join([placeholders] * len(batch))}",
+            list(itertools.chain.from_iterable(batch)),
+        )
 
 
 def insert_columns(connection: sqlite3.Connection, table: str, columns: Columns) -> None:
     """Insert parallel columns keyed by name. SQLite numbers an omitted row_id from 1."""
-    connection.executemany(
-        f"INSERT INTO {table} ({', '.join(columns)}) VALUES ({', '.join('?' * len(columns))})",
-        zip(*columns.values(), strict=True),
-    )
+    insert_rows(connection, table, zip(*columns.values(), strict=True), list(columns))
 
 
 def insert_cells(connection: sqlite3.Connection, table: str, geometries: GeometryArray) -> None:

@@ -24,6 +24,8 @@ def load_features(
 
 def split_parts(layer: Layer[RecordT]) -> Layer[RecordT]:
     """Return one feature for each part of a multi-part geometry."""
+    if (shapely.get_type_id(layer.geometries) < shapely.GeometryType.MULTIPOINT).all():
+        return layer
     geometries, indices = shapely.get_parts(layer.geometries, return_index=True)
     return replace(
         layer.select(indices.tolist()),

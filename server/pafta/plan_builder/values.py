@@ -20,6 +20,9 @@ Right = float | Literal["unrestricted"] | None
 # The possible values of an area: two for "3.429", otherwise one.
 AreaCandidates = tuple[float, ...]
 
+# Rounding drops the binary noise of values such as 0.30000001192.
+MAX_DECIMALS = 6
+
 _EMPTY_MARKERS = frozenset({"", "-", "--", "---", "–", "—", "null", "<null>", "nan", "n/a"})
 _BLANK_REPLACEMENTS = str.maketrans({"\xa0": " ", "\u202f": " ", "\r": None, "\x00": None})
 _TRUE_WORDS = frozenset({"1", "true", "t", "yes", "y", "evet", "e", "var", "x"})
@@ -55,8 +58,7 @@ def convert_to_text(value: object) -> str | None:
 
 @_memoize
 def _format_float(value: float) -> str:
-    # Six decimals drop the binary noise of values such as 0.30000001192.
-    return f"{value:.6f}".rstrip("0").removesuffix(".")
+    return f"{value:.{MAX_DECIMALS}f}".rstrip("0").removesuffix(".")
 
 
 @_memoize
@@ -100,7 +102,7 @@ def parse_decimal(text: str) -> float:
     """Parse a number without digit grouping, so that a point and a comma mean the same."""
     if _DECIMAL.fullmatch(text) is None:
         raise ValueError("expected a non-negative number such as 1.5 or 1,50")
-    return float(text.replace(",", "."))
+    return round(float(text.replace(",", ".")), MAX_DECIMALS)
 
 
 @_memoize
@@ -169,7 +171,7 @@ def parse_coverage(text: str) -> Right:
     coverage = parse_right(text.strip("% "))
     if not isinstance(coverage, float):
         return coverage
-    ratio = round(coverage / 100, 6) if is_percentage else coverage
+    ratio = round(coverage / 100, MAX_DECIMALS) if is_percentage else coverage
     if ratio > 1:
         raise ValueError("expected a ratio of at most 1, or a percentage such as %40")
     return ratio

@@ -1,7 +1,6 @@
 """The `plan lookup` and `plan diff` commands."""
 
 import json
-import re
 from dataclasses import asdict
 from pathlib import Path
 from typing import Annotated, NoReturn
@@ -9,13 +8,11 @@ from typing import Annotated, NoReturn
 import typer
 
 from pafta.plan_package.diff import describe_changes, diff_packages
-from pafta.plan_package.identifiers import NO_BLOCK, make_old_parcel_id
+from pafta.plan_package.identifiers import make_old_parcel_id, parse_parcel_number
 from pafta.plan_package.parcel_text import list_parcel_facts
 from pafta.plan_package.reader import PackageError, PlanPackage, open_package
 
 JsonOption = Annotated[bool, typer.Option("--json", help="Print JSON.")]
-
-_PARCEL_NUMBER = re.compile(r"\s*(?:([0-9]{1,9})\s*[/-]\s*)?([0-9]{1,9})\s*")
 
 
 def lookup_parcel(
@@ -27,9 +24,10 @@ def lookup_parcel(
     as_json: JsonOption = False,
 ) -> None:
     """Show what an old parcel became under the plan."""
-    match = _PARCEL_NUMBER.fullmatch(number)
-    if match is None:
-        _exit_with_error(f"Invalid BLOCK/PARCEL {number!r}; expected a number such as 142/7")
+    try:
+        block, parcel_number = parse_parcel_number(number)
+    except ValueError as error:
+        _exit_with_error(str(error))
     with _open_package_or_exit(package_path) as package:
         found = package.find_neighbourhood(neighbourhood)
         if found is None:
@@ -37,7 +35,7 @@ def lookup_parcel(
             _exit_with_error(
                 f"Unknown neighbourhood {neighbourhood!r}; expected one of {known_ids}"
             )
-        parcel_id = make_old_parcel_id(found.id, int(match[1] or NO_BLOCK), int(match[2]))
+        parcel_id = make_old_parcel_id(found.id, block, parcel_number)
         parcel = package.find_old_parcel(parcel_id)
         metadata = package.metadata
     if parcel is None:

@@ -7,6 +7,7 @@ from functools import lru_cache
 
 NO_BLOCK = 0
 
+_PARCEL_NUMBER = re.compile(r"\s*(?:([0-9]{1,9})\s*[/-]\s*)?([0-9]{1,9})\s*")
 _NEIGHBOURHOOD_SUFFIX = re.compile(
     r"\s+(mahallesi|mahalle|mah|mh|k[oö]y[uü])\.?\s*$", re.IGNORECASE
 )
@@ -37,6 +38,14 @@ def make_neighbourhood_id(name: str) -> str:
 
 def make_old_parcel_id(neighbourhood_id: str, block: int, parcel: int) -> str:
     return f"{neighbourhood_id}-{block}-{parcel}"
+
+
+def parse_parcel_number(text: str) -> tuple[int, int]:
+    """Return the block and parcel of "142/7" or "142-7". A lone "7" has no block."""
+    match = _PARCEL_NUMBER.fullmatch(text)
+    if match is None:
+        raise ValueError(f"Invalid BLOCK/PARCEL {text!r}; expected a number such as 142/7")
+    return int(match[1] or NO_BLOCK), int(match[2])
 
 
 def compute_checksum(content_hashes: dict[str, str]) -> str:

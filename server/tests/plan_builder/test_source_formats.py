@@ -1,3 +1,5 @@
+import json
+
 import numpy as np
 import pyogrio
 import pytest
@@ -185,13 +187,44 @@ def test_unquoted_decimal_comma_is_an_error(sources):
     assert "row 2 has more cells than the header" in sources.build_error_text()
 
 
-def test_spreadsheet_with_a_title_is_read(sources):
-    rows = [["Mahalle", "Ada", "Parsel", "Alan"], ["Baklalı", "142", "7", "4.010,50"]]
+def set_register_spreadsheet(sources, area):
+    """Write a title, an empty row, the header and one parcel."""
+    rows = [[None] * 4, ["Mahalle", "Ada", "Parsel", "Alan"], ["Baklalı", "142", "7", area]]
     columns = list(np.array(rows, dtype=object).T)
     pyogrio.raw.write(sources.directory / "register.xlsx", None, columns, ["Tapu", "a", "b", "c"])
     sources.manifest["cadastral_register"] = {"path": "register.xlsx"}
 
+
+def test_spreadsheet_with_a_title_is_read(sources):
+    set_register_spreadsheet(sources, "4.010,50")
+
     assert sources.build_parcel().area_m2 == 4010.5
+
+
+def test_spreadsheet_error_names_the_row(sources):
+    set_register_spreadsheet(sources, "#REF!")
+
+    assert "register.xlsx, row 4: area_m2 = '#REF!'" in sources.build_error_text()
+
+
+def test_geojson_column_may_mix_numbers_and_text(sources):
+    parcels = [make_old_parcel(area_m2=1), make_old_parcel(make_box(y=40), parcel=8, area_m2=1)]
+    sources.set_features("old_parcels", parcels)
+    path = sources.directory / "old_parcels.geojson"
+    collection = json.loads(path.read_bytes())
+    for feature, area in zip(collection["features"], [4010.5, "3.990,25"], strict=True):
+        feature["properties"]["area_m2"] = area
+    path.write_text(json.dumps(collection))
+
+    assert sources.build_rows("SELECT area_m2 FROM old_parcels") == [(4010.5,), (3990.25,)]
+
+
+def test_gml_without_a_schema_is_read_without_writing_beside_it(sources):
+    sources.set_features("old_parcels", [make_old_parcel()], ".gml", driver="GML")
+    (sources.directory / "old_parcels.xsd").unlink()
+
+    assert sources.build_parcel().area_m2 == 4000
+    assert not (sources.directory / "old_parcels.gfs").exists()
 
 
 def test_polygon_is_extracted_from_a_collection(sources):
