@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { pressButton, selectTab } from '../support/app';
@@ -9,6 +10,9 @@ import {
   WALLETS,
 } from '../support/wallet';
 import { captureScreens } from './capture';
+
+const scrollToCenter = (locator: Locator) =>
+  locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
 captureScreens('purchase', async ({ page, t, open, query, capture }) => {
   const billingStorage = createBillingStorage({ delayMs: 4000, outcome: 'success' });
@@ -22,6 +26,7 @@ captureScreens('purchase', async ({ page, t, open, query, capture }) => {
   await capture('purchase-pending');
   await page.getByText(t('store.outcomes.purchased')).waitFor();
   await capture('purchase-complete');
+  await page.getByText(t('store.outcomes.purchased')).waitFor({ state: 'hidden' });
   await pressButton(page, t('common.back'));
 
   await selectTab(page, t('common.tabs.store'));
@@ -29,7 +34,7 @@ captureScreens('purchase', async ({ page, t, open, query, capture }) => {
   await page.getByRole('button', { name: t('store.tiers.names.professional') }).click();
   await capture('store-subscription-terms');
   await pressButton(page, t('common.close'));
-  await page.getByRole('link', { name: t('store.privacy') }).scrollIntoViewIfNeeded();
+  await scrollToCenter(page.getByRole('link', { name: t('store.privacy') }));
   await capture('store-end');
 });
 
@@ -49,7 +54,7 @@ captureScreens('history', async ({ page, t, open, query, capture }) => {
   await open({ storage: createWalletStorage(wallet) });
   await query('Baklalı 142/7');
   await pressButton(page, t('common.back'));
-  await page.getByRole('button', { name: t('compare.title') }).scrollIntoViewIfNeeded();
+  await scrollToCenter(page.getByRole('button', { name: t('compare.title') }));
   await capture('home-recent');
   await pressButton(page, t('wallet.history.all'));
   await capture('history');

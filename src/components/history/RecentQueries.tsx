@@ -43,6 +43,7 @@ export function RecentQueries() {
             label={t('wallet.history.all')}
             accessibilityHint={t('wallet.history.title')}
             onPress={() => setIsHistoryOpen(true)}
+            style={styles.allButton}
           />
         )}
       </View>
@@ -73,5 +74,6 @@ export function RecentQueries() {
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  allButton: { justifyContent: 'flex-end' },
   compareButton: { marginTop: spacing.small },
 });

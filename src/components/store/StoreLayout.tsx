@@ -9,8 +9,7 @@ import { useAccountId } from '../../hooks/useAuth';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useWallet } from '../../hooks/useWallet';
 import { spacing } from '../../theme/metrics';
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { ListGroup, ListRow } from '../common/ListRow';
 import { Screen, ScreenScroll } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { BalancePill } from './CreditPill';
@@ -28,14 +27,15 @@ function SignInSuggestion() {
   const hasUnsentPurchase = wallet.queue.some((entry) => entry.kind === 'purchase');
   const hasPaidUnits = countCredits(wallet) > 0 || getCurrentPeriod(wallet, now) !== null;
   if (isSignedIn || !hasUnsentPurchase || !hasPaidUnits) return null;
-  const openSignIn = () => navigation.navigate('SignIn');
   return (
-    <Notice
-      tone="link"
-      icon="cellphone-arrow-down"
-      message={t('store.signIn.message')}
-      action={<Button variant="text" label={t('store.signIn.action')} onPress={openSignIn} />}
-    />
+    <ListGroup>
+      <ListRow
+        icon="shield-account-outline"
+        title={t('store.signIn.action')}
+        subtitle={t('store.signIn.message')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </ListGroup>
   );
 }
 

@@ -39,11 +39,13 @@ function restorePurchase(wallet: Wallet, purchase: Purchase): Wallet {
 }
 
 /**
- * Applies the subscriptions among `purchases`, and the packs whose order was interrupted on this
- * device. Any other pack was credited where it was bought, and arrives through the account.
+ * Applies the running subscriptions among `purchases`, and the packs whose order was interrupted on
+ * this device. Any other pack was credited where it was bought, and arrives through the account.
  */
 export function restorePurchases(wallet: Wallet, purchases: Purchase[], now: number): Wallet {
-  const restoredWallet = purchases.reduce(restorePurchase, wallet);
+  const restoredWallet = purchases
+    .filter(({ periodEnd }) => periodEnd === null || periodEnd > now)
+    .reduce(restorePurchase, wallet);
   const unpaidOrders = restoredWallet.openOrders.filter(({ at }) => now - at > ORDER_LIFETIME_MS);
   return unpaidOrders.reduce(closeOrder, restoredWallet);
 }
