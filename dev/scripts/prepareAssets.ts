@@ -19,3 +19,13 @@ export function prepareAssets(packagePath: string): void {
   mkdirSync(path.dirname(DEV_PACKAGE_PATH), { recursive: true });
   copyFileSync(packagePath, DEV_PACKAGE_PATH);
 }
+
+/** Writes a static build of the preview, with the given plan package, to dev/preview/dist. */
+export function exportPreview(packagePath: string): void {
+  prepareAssets(packagePath);
+  execFileSync('expo', ['export', '--platform', 'web'], {
+    cwd: path.join(REPOSITORY_ROOT, 'dev/preview'),
+    env: EXPO_ENVIRONMENT,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
