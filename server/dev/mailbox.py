@@ -53,7 +53,9 @@ class Mailbox:
 @contextmanager
 def run_smtp_sink(mailbox: Mailbox, port: int = 0) -> Iterator[int]:
     """Deliver SMTP mail to mailbox, and yield the port. Port 0 selects a free one."""
-    controller = Controller(mailbox, hostname=LOOPBACK_HOST, port=port or find_free_port())
+    controller = Controller(
+        mailbox, hostname=LOOPBACK_HOST, port=port or find_free_port(), enable_SMTPUTF8=False
+    )
     controller.start()
     try:
         yield controller.port

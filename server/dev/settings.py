@@ -17,7 +17,7 @@ def create_dev_settings(**overrides: Any) -> ApiSettings:
         "hourly_codes_per_address": RELAXED_RATE_LIMIT,
         "hourly_codes_per_client": RELAXED_RATE_LIMIT,
         "hourly_verifications_per_client": RELAXED_RATE_LIMIT,
-        "operator_name": "Pafta",
+        "operator_name": "Example Ltd",
         "support_email": "support@example.com",
         "app_store_url": "https://example.com/app-store",
         "play_store_url": "https://example.com/google-play",

@@ -13,7 +13,10 @@ logger = logging.getLogger(__name__)
 MailSender = Callable[[EmailMessage], Awaitable[None]]
 
 
-def is_permanent_rejection(error: Exception) -> bool:
+def is_permanent_rejection(error: Exception, recipient: str) -> bool:
+    if isinstance(error, aiosmtplib.SMTPNotSupported):
+        # The server lacks SMTPUTF8, and the address has a letter such as "ı".
+        return not recipient.isascii()
     return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and error.recipients[0].code >= 500
 
 
@@ -34,6 +37,6 @@ async def send_smtp_mail(settings: ApiSettings, message: EmailMessage) -> None:
     except (aiosmtplib.SMTPException, OSError) as error:
         # Only the type is logged, because an SMTP reply may quote the recipient.
         logger.error("Sending mail failed with %s", type(error).__name__)
-        if is_permanent_rejection(error):
+        if is_permanent_rejection(error, message["To"]):
             raise ApiError(ErrorCode.EMAIL_REJECTED, "The mail server rejected email") from error
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail server is unavailable") from error

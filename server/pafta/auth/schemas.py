@@ -1,18 +1,18 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, BaseModel, EmailStr, Field
+from pydantic import BaseModel, BeforeValidator, EmailStr, Field
 
 from pafta.i18n import Language
 from pafta.schemas import ApiModel
 
 
-def normalize_email(email: str) -> str:
+def lowercase_email(email: object) -> object:
     # A Turkish keyboard capitalizes "i" as "İ", which str.lower turns into two code points.
-    return email.replace("İ", "i").lower()
+    return email.replace("İ", "i").lower() if isinstance(email, str) else email
 
 
-Email = Annotated[EmailStr, AfterValidator(normalize_email)]
+Email = Annotated[EmailStr, BeforeValidator(lowercase_email)]
 
 
 class CodeRequest(ApiModel):

@@ -30,9 +30,13 @@ def create_login(session: Session, email: str) -> Login:
     return login
 
 
+def load_signing_key(settings: ApiSettings) -> jwt.Key:
+    return jwt.Key.load(settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(settings: ApiSettings, login: Login) -> str:
     claims = {"sub": str(login.account_id), "jti": str(login.id), "exp": login.expires_at}
-    return jwt.encode(claims, settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 def find_login(session: Session, settings: ApiSettings, token: str) -> Login | None:
@@ -40,7 +44,7 @@ def find_login(session: Session, settings: ApiSettings, token: str) -> Login | N
     try:
         claims = jwt.decode(
             token,
-            settings.token_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["exp", "jti"]},
         )

@@ -41,7 +41,7 @@ p, ul, dl, dd { margin: 0; }
   background: #081120; color: #e2e8f0; font-size: 0.75rem;
 }
 .sheet {
-  position: relative; margin-top: -24px; padding-block: 16px 20px; border-top: 4px solid #3b82f6;
+  position: relative; gap: 16px; margin-top: -24px; padding-block: 16px 20px; border-top: 4px solid #3b82f6;
   border-radius: 20px; background: var(--surface);
 }
 .tiles { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }

@@ -5,6 +5,7 @@ from typing import Protocol
 
 import redis
 import redis.asyncio
+from pydantic import ValidationError
 from redis.asyncio.client import PubSub
 
 from pafta.settings import StorageSettings
@@ -67,5 +68,9 @@ class RedisEventBus:
                 reply = await subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)
             if reply is None:
                 raise ConnectionError("Redis did not answer a ping")
-            if reply["type"] == "message":
+            if reply["type"] != "message":
+                continue
+            try:
                 yield Event.model_validate_json(reply["data"])
+            except ValidationError:
+                logger.warning("Skipped an event that this release does not know")

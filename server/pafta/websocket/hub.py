@@ -11,7 +11,7 @@ from pafta.websocket.events import Event
 
 logger = logging.getLogger(__name__)
 
-RECONNECT_DELAY_SECONDS = 1
+RECONNECT_DELAY_SECONDS = 2
 MAX_BUFFERED_EVENT_COUNT = 1000
 
 
