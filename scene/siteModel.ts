@@ -17,6 +17,7 @@ import { addStreets } from './elements/streets';
 import { addSubject } from './elements/subject';
 import { addTrees } from './elements/trees';
 import { createBridgeTraffic, createStreetTraffic } from './elements/vehicles';
+import { addHedges } from './elements/yards';
 import { getOpeningPose } from './layout/openingPose';
 import { createSiteLayout, type SiteLayout } from './layout/siteLayout';
 import { uniforms } from './materials/uniforms';
@@ -41,6 +42,7 @@ export class SiteModel {
     addStreets(scenery, layout);
     addCanal(scenery, layout);
     addFacilities(scenery, layout);
+    addHedges(scenery, layout);
     addSubject(scenery, layout);
     addBuildings(scenery, layout);
     layout.bridges.forEach((bridge) => addBridge(scenery, layout, bridge));

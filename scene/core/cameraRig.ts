@@ -131,14 +131,14 @@ export class CameraRig {
     };
   }
 
-  /** Places the camera so that the target is centred between the app's controls. */
+  /** Places the camera with the target shifted away from the taller of the app's controls. */
   updateCamera(insets: SceneSettings['insets']): void {
     const { camera, pose } = this;
     camera.position.copy(pose.target).add(getCameraOffset(pose));
     camera.lookAt(pose.target);
     camera.near = pose.distanceM / 25;
     camera.far = 30_000;
-    const offsetY = (insets.bottom - insets.top) / 2;
+    const offsetY = (insets.bottom - insets.top) / 5;
     camera.setViewOffset(innerWidth, innerHeight, 0, offsetY, innerWidth, innerHeight);
     camera.updateMatrixWorld();
   }

@@ -14,7 +14,7 @@ export function liftPoint([x, z]: Point, heightM: number): Point3 {
   return [x, heightM, z];
 }
 
-/** Returns the multiples of a step near `spacingM` that fall evenly between `start` and `end`. */
+/** Returns the midpoints of equal intervals, each about `spacingM` long, from `start` to `end`. */
 export function spreadEvenly(start: number, end: number, spacingM: number): number[] {
   const count = Math.max(0, Math.round((end - start) / spacingM));
   return Array.from(
@@ -43,6 +43,7 @@ export function createEllipse(center: Point, radiusX: number, radiusZ = radiusX)
 export class Path {
   readonly distances: number[] = [0];
   readonly lengthM: number;
+  private readonly isClosed: boolean;
 
   constructor(readonly points: Point[]) {
     let lengthM = 0;
@@ -51,6 +52,7 @@ export class Path {
       this.distances.push(lengthM);
     }
     this.lengthM = lengthM;
+    this.isClosed = String(points[0]) === String(points.at(-1));
   }
 
   /** A positive `offsetM` is to the right of the direction of travel. */
@@ -58,7 +60,9 @@ export class Path {
     const [x, z] = this.interpolate(distanceM);
     if (offsetM === 0) return [x, z];
     const angle = this.getAngle(distanceM);
-    return [x - Math.sin(angle) * offsetM, z + Math.cos(angle) * offsetM];
+    // At a bend, the offset grows to the mitre, so that a ribbon keeps its width.
+    const mitreM = offsetM / Math.max(0.5, Math.cos(angle - this.getAngle(distanceM + 0.2, 0.1)));
+    return [x - Math.sin(angle) * mitreM, z + Math.cos(angle) * mitreM];
   }
 
   /** Direction of the chord that reaches `reachM` each way, in radians from x towards z. */
@@ -97,8 +101,9 @@ export class Path {
     return parts;
   }
 
-  /** Extrapolates beyond either end. */
-  private interpolate(distanceM: number): Point {
+  /** Beyond either end, a closed path wraps and an open one extrapolates. */
+  private interpolate(unwrappedM: number): Point {
+    const distanceM = this.isClosed ? (unwrappedM + this.lengthM) % this.lengthM || 0 : unwrappedM;
     let low = 0;
     let high = this.points.length - 1;
     while (high - low > 1) {
@@ -112,4 +117,13 @@ export class Path {
     const fraction = (distanceM - startM) / ((this.distances[high] as number) - startM || 1);
     return [start[0] + fraction * (end[0] - start[0]), start[1] + fraction * (end[1] - start[1])];
   }
+}
+
+/** Returns the closed `ring` as a path that has the enclosed area on its right. */
+export function createClockwisePath(ring: Point[]): Path {
+  const doubledArea = getPairs(ring).reduce(
+    (sum, [start, end]) => sum + start[0] * end[1] - end[0] * start[1],
+    0,
+  );
+  return new Path(doubledArea > 0 ? ring : [...ring].reverse());
 }

@@ -7,6 +7,7 @@ import type { Scenery } from '../core/scenery';
 import type { BuildingLayout, SiteLayout } from '../layout/siteLayout';
 import { SolidPattern } from '../materials/solid';
 import { addFlatRoof, addHipRoof, addRoofEquipment } from './roofs';
+import { addTerrace } from './yards';
 
 interface Style {
   wallColors: string[];
@@ -27,8 +28,8 @@ const RENDER_COLORS = [
   '#bf8f73',
 ];
 const STONE_COLORS = ['#e6e3dc', '#c9c6bf', '#d9cdb8', '#8d949b', '#f0efec'];
-const TILE_COLORS = ['#a9502f', '#b5623b', '#96452c', '#a85c42', '#5b5e63'];
-const FLAT_ROOF_COLORS = ['#a3a19b', '#8b8c8a', '#b5b0a5'];
+const TILE_COLORS = ['#9c5236', '#a9633f', '#8a4631', '#9a5e48', '#a8704f', '#55585e'];
+const FLAT_ROOF_COLORS = ['#8f8d88', '#747678', '#a39d91'];
 
 const OFFICES: Style = {
   wallColors: STONE_COLORS,
@@ -58,7 +59,7 @@ const DEFAULT_STYLE: Style = {
   hipRoofProbability: 0.3,
 };
 
-const BALCONY_RADIUS_M = 230;
+const BALCONY_RADIUS_M = 300;
 const ROOF_DETAIL_RADIUS_M = 600;
 const REFLECTION_REACH_M = 190;
 const MAX_HIP_ROOF_STOREY_COUNT = 6;
@@ -141,6 +142,7 @@ function addBuilding(scenery: Scenery, builder: MeshBuilder, building: BuildingL
   if (!footprint) return;
 
   const { lengthM, widthM } = footprint;
+  addTerrace(scenery, footprint, style.hasShops ? 4 : 2);
   scenery.addInFrame(footprint, () => {
     if (hasHipRoof) addHipRoof(builder, [0, heightM, 0], [lengthM, widthM], roofColor);
     else if (hasRoofDetail) addRoofEquipment(builder, [lengthM, heightM, widthM], wall, random);

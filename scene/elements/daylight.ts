@@ -21,18 +21,18 @@ type Keyframe = { altitudeDegrees: number } & Record<(typeof COLOR_NAMES)[number
 const KEYFRAMES: Keyframe[] = [
   {
     altitudeDegrees: -16,
-    lightColor: [0.05, 0.07, 0.125],
-    ambientColor: [0.04, 0.058, 0.115],
-    zenithColor: [0.005, 0.009, 0.03],
-    horizonColor: [0.03, 0.04, 0.08],
+    lightColor: [0.07, 0.1, 0.18],
+    ambientColor: [0.055, 0.08, 0.16],
+    zenithColor: [0.006, 0.012, 0.042],
+    horizonColor: [0.04, 0.052, 0.11],
     sunGlowColor: [0, 0, 0],
   },
   {
     altitudeDegrees: -8,
     lightColor: [0.04, 0.055, 0.1],
-    ambientColor: [0.055, 0.075, 0.16],
+    ambientColor: [0.07, 0.095, 0.2],
     zenithColor: [0.008, 0.018, 0.07],
-    horizonColor: [0.042, 0.056, 0.13],
+    horizonColor: [0.05, 0.068, 0.16],
     sunGlowColor: [0.13, 0.045, 0.035],
   },
   {
@@ -45,7 +45,7 @@ const KEYFRAMES: Keyframe[] = [
   },
   {
     altitudeDegrees: 2,
-    lightColor: [1.9, 0.72, 0.24],
+    lightColor: [2.6, 0.95, 0.3],
     ambientColor: [0.34, 0.33, 0.46],
     zenithColor: [0.08, 0.15, 0.38],
     horizonColor: [0.5, 0.37, 0.38],
@@ -53,25 +53,25 @@ const KEYFRAMES: Keyframe[] = [
   },
   {
     altitudeDegrees: 9,
-    lightColor: [2.6, 1.55, 0.72],
-    ambientColor: [0.4, 0.43, 0.56],
+    lightColor: [3.6, 2.0, 0.8],
+    ambientColor: [0.46, 0.48, 0.6],
     zenithColor: [0.1, 0.23, 0.56],
-    horizonColor: [0.62, 0.55, 0.55],
+    horizonColor: [0.72, 0.56, 0.5],
     sunGlowColor: [1.1, 0.5, 0.08],
   },
   {
     altitudeDegrees: 28,
-    lightColor: [1.85, 1.66, 1.36],
-    ambientColor: [0.38, 0.47, 0.64],
-    zenithColor: [0.09, 0.27, 0.78],
-    horizonColor: [0.56, 0.72, 0.95],
-    sunGlowColor: [0.4, 0.3, 0.16],
+    lightColor: [2.05, 1.8, 1.42],
+    ambientColor: [0.3, 0.39, 0.56],
+    zenithColor: [0.07, 0.24, 0.8],
+    horizonColor: [0.5, 0.7, 1.02],
+    sunGlowColor: [0.3, 0.24, 0.14],
   },
 ];
 
 const MOON_TAKEOVER_DEGREES = -2;
-/** The moon is decorative: it keeps one position in the south-east. */
-const MOON: SunPosition = { azimuthDegrees: 140, altitudeDegrees: 32 };
+/** The moon is decorative: it keeps one position in the south-west. */
+const MOON: SunPosition = { azimuthDegrees: 215, altitudeDegrees: 17 };
 const MIN_LIGHT_ALTITUDE_DEGREES = 1.5;
 const SHADOW_MAP_SIZE = 2048;
 const LIGHT_DISTANCE_M = 1500;

@@ -8,8 +8,8 @@ import type { SiteLayout } from '../layout/siteLayout';
 const STEM_HEIGHT_PIXELS = 14;
 const MARGIN_PIXELS = 6;
 const MAX_VISIBLE_COUNT = 4;
-const MAX_DISTANCE_M = 1000;
-const ANCHOR_HEIGHTS_M = { oldParcel: 1, park: 10, school: 18, health: 22, mosque: 40 };
+const MAX_DISTANCE_M = 800;
+const ANCHOR_HEIGHTS_M = { oldParcel: 1, park: 10, school: 24, health: 30, mosque: 58 };
 
 interface Label {
   element: HTMLElement;

@@ -1,10 +1,11 @@
 import { createRectangleRing, type Finish, type MeshBuilder } from '../core/meshBuilder';
-import type { Point, Point3 } from '../core/path';
+import { type Point, type Point3, spreadEvenly } from '../core/path';
 import type { Random } from '../core/random';
 import { SolidPattern } from '../materials/solid';
 
 const EAVES_M = 0.7;
 const PARAPET_HEIGHT_M = 0.8;
+const AIR_HANDLER = { color: '#c9cdd1' };
 const SOLAR_PANEL = { color: '#22365c' };
 
 /** Adds a tiled hip roof over a box whose top has the centre `base`, with `lengthM` along x. */
@@ -63,16 +64,19 @@ export function addRoofEquipment(
 ) {
   const side = random.pickItem([-1, 1]);
   builder.addBox([side * 0.22 * lengthM, heightM, 0], [0.2 * lengthM, 2.6, 0.34 * widthM], wall);
+  for (const x of spreadEvenly(0.08 * lengthM, 0.42 * lengthM, Math.max(4, lengthM / 10))) {
+    builder.addBox([side * x, heightM, 0.32 * widthM], [2, 1.2, 1.5], AIR_HANDLER);
+  }
   const centerX = -side * 0.18 * lengthM;
   if (random.getBoolean(0.3)) {
     builder.addBox([centerX, heightM, 0], [0.42 * lengthM, 0.4, 0.7 * widthM], wall, {
-      color: '#5d7f3a',
-      pattern: SolidPattern.roofTiles,
+      color: '#566f35',
+      pattern: SolidPattern.foliage,
     });
     return;
   }
-  for (const row of [-0.24, 0, 0.24]) {
-    const corners = createRectangleRing([centerX, row * widthM], 0.4 * lengthM, 0.15 * widthM);
+  for (const rowZ of spreadEvenly(-0.38 * widthM, 0.38 * widthM, Math.max(3.2, widthM / 12))) {
+    const corners = createRectangleRing([centerX, rowZ], 0.4 * lengthM, 2);
     const tilted = corners
       .slice(0, 4)
       .map<Point3>(([x, z], index) => [x, heightM + (index < 2 ? 1.1 : 0.1), z]);

@@ -24,9 +24,9 @@ interface Lane {
 
 /** Each direction has these lanes. Ships in one lane share a speed, so they never collide. */
 const LANES: Lane[] = [
-  { offsetRatio: 0.24, spacingM: 950, speedMps: 7, kinds: ['container', 'tanker'] },
-  { offsetRatio: 0.52, spacingM: 1100, speedMps: 9, kinds: ['ferry'] },
-  { offsetRatio: 0.74, spacingM: 620, speedMps: 4, kinds: ['yacht'] },
+  { offsetRatio: 0.24, spacingM: 1200, speedMps: 7, kinds: ['container', 'tanker'] },
+  { offsetRatio: 0.52, spacingM: 1200, speedMps: 9, kinds: ['ferry'] },
+  { offsetRatio: 0.74, spacingM: 800, speedMps: 4, kinds: ['yacht'] },
 ];
 
 const ROUTE_REACH_M = 2400;
@@ -40,14 +40,14 @@ export function createShips({ canal }: SiteLayout): Fleet[] {
     Math.max(0, nearestM - ROUTE_REACH_M),
     Math.min(fairway.lengthM, nearestM + ROUTE_REACH_M),
   );
-  const random = new Random(11);
+  const random = new Random(Math.round(1000 * fairway.getAngle(nearestM)));
   const ships: (Vehicle & { kind: ShipKind })[] = [];
 
   [forward, forward.reverse()].forEach((path, directionIndex) => {
-    LANES.forEach(({ offsetRatio, spacingM, speedMps, kinds }, laneIndex) => {
+    LANES.forEach(({ offsetRatio, spacingM, speedMps, kinds }) => {
       const route = { path, offsetM: offsetRatio * halfWidthM, fadeLengthM: 150 };
       // The first ship of each lane starts near the site's centre, where the camera looks.
-      const firstM = findNearestDistance(path) + ([-150, 110, 30][laneIndex] ?? 0) - spacingM / 2;
+      const firstM = findNearestDistance(path) + random.getNumber(-220, 120) - spacingM / 2;
       spreadEvenly(0, path.lengthM, spacingM).forEach((distanceM, index) => {
         const kind = kinds[(index + directionIndex) % kinds.length] ?? 'ferry';
         const color = random.pickItem(KINDS[kind].hullColors);

@@ -16,8 +16,8 @@ const skyMaterial = createMaterial({
       vec2 grid = 70.0 * vec2(atan(direction.x, direction.z), direction.y);
       vec2 cell = floor(grid);
       vec2 center = 0.2 + 0.6 * vec2(getHash(cell + 17.0), getHash(cell + 43.0));
-      float brightness = pow(getHash(cell), 22.0);
-      return brightness * smoothstep(0.16, 0.0, distance(fract(grid), center));
+      float brightness = 0.6 * pow(getHash(cell), 30.0);
+      return brightness * smoothstep(0.13, 0.0, distance(fract(grid), center));
     }
 
     vec3 addClouds(vec3 color, vec3 direction) {
@@ -41,11 +41,12 @@ const skyMaterial = createMaterial({
       color += pow4(night) * vec3(0.8, 0.88, 1.0) * (2.0 * smoothstep(0.016, 0.014, moonAngle) + 0.1 * exp(-moonAngle * 16.0));
       color = addClouds(color, direction);
 
-      // Two ranges of hills stand on the horizon.
+      // Two ranges of hills rise from the haze on the horizon.
       vec2 bearing = normalize(direction.xz);
       for (int range = 0; range < 2; range++) {
-        float ridge = (0.05 - 0.022 * float(range)) * (textureLod(noiseMap, bearing * 0.21 + 0.37 * float(range), 1.0).b - 0.12);
-        vec3 hill = mix(haze, 0.5 * (haze * 0.8 + zenithColor * 0.4), (0.4 + 0.25 * float(range)) * saturate(direction.y / ridge));
+        float relief = textureLod(noiseMap, bearing * 0.55 + 0.37 * float(range), 0.0).b;
+        float ridge = (0.13 - 0.05 * float(range)) * (0.06 + pow3(relief));
+        vec3 hill = haze * mix(vec3(1.0), vec3(0.66, 0.72, 0.8), (0.6 + 0.4 * float(range)) * smoothstep(0.0, 0.03, direction.y));
         color = mix(color, hill, smoothstep(0.001, -0.001, direction.y - ridge));
       }
       gl_FragColor = vec4(toDisplayColor(direction.y < 0.0 ? haze : mix(color, haze, flightHaze)), 1.0);

@@ -11,10 +11,10 @@ import { TreePattern } from '../materials/tree';
 
 const TRUNK = { color: '#54432f' };
 const TRUNK_RADIUS_M = 260;
-const LEAF_COLORS = ['#4e7a2c', '#5f8a31', '#3f6b2d', '#748f35', '#46752f'];
+const LEAF_COLORS = ['#4a722d', '#587f31', '#3a622c', '#6c8434', '#426c30'];
 const NEEDLE_COLORS = ['#2f5530', '#38602f'];
 /** The Judas tree, which flowers along the Bosphorus. */
-const BLOSSOM_COLOR = '#c47fa6';
+const BLOSSOM_COLOR = '#b8789c';
 
 /** Crown radius in metres, and the height of its centre in radii, in pattern order. */
 const CROWN_SIZES = [
@@ -28,16 +28,16 @@ const PATTERN_MIX = [0, 0, 0, 0, 1, 1, 1, 2, 3] as const;
 
 /** Ground area for each tree near the site's centre. */
 const AREA_PER_TREE_M2: Partial<Record<ZoningCategory, number>> = {
-  green: 170,
-  residential: 190,
-  mixed: 330,
-  tourism: 260,
+  green: 105,
+  residential: 105,
+  mixed: 170,
+  tourism: 130,
   agricultural: 2500,
   industrial: 2500,
   water: Infinity,
 };
-const DEFAULT_AREA_PER_TREE_M2 = 500;
-const FULL_DENSITY_RADIUS_M = 380;
+const DEFAULT_AREA_PER_TREE_M2 = 260;
+const FULL_DENSITY_RADIUS_M = 420;
 const WOOD_COUNT = 150;
 
 type Pattern = (typeof TreePattern)[keyof typeof TreePattern];
@@ -51,7 +51,7 @@ export function addTree(
 ): void {
   const [baseRadiusM, heightRatio] = CROWN_SIZES[pattern];
   const radiusM = baseRadiusM * scale * random.getNumber(0.8, 1.2);
-  const isFlowering = pattern === TreePattern.spreading && random.getBoolean(0.09);
+  const isFlowering = pattern === TreePattern.spreading && scale <= 1 && random.getBoolean(0.08);
   const colors = pattern >= TreePattern.cypress ? NEEDLE_COLORS : LEAF_COLORS;
   const color = new Color(isFlowering ? BLOSSOM_COLOR : random.pickItem(colors));
   const crown = liftPoint(point, radiusM * heightRatio);

@@ -6,7 +6,7 @@ import { getDistanceFromCenter, getFractions, liftPoint, type Point } from '../c
 import type { SiteLayout } from './siteLayout';
 import { type BridgeLayout, findNearestDistance } from './waterwayLayout';
 
-const PARCEL_PITCH_RADIANS = 0.4;
+const PARCEL_PITCH_RADIANS = 0.37;
 const LANDMARK_RADIUS_M = 1300;
 /** North-west, so that the midday sun lights the faces in view. */
 const DEFAULT_HEADING_RADIANS = -0.5;
@@ -48,7 +48,7 @@ function getParcelPose(layout: SiteLayout, sizeM: number): CameraPose {
     .map((fraction) => (2 * fraction - 1) * Math.PI)
     .reduce((best, next) => (getCost(next) < getCost(best) ? next : best));
   return {
-    target: new Vector3(0, heightM / 2, 0),
+    target: new Vector3(0, heightM + 6, 0),
     distanceM: MathUtils.clamp(Math.max(1.9 * sizeM, 3 * heightM) + 50, 130, 700),
     headingRadians: preferredRadians + turn,
     pitchRadians: PARCEL_PITCH_RADIANS,
@@ -73,27 +73,29 @@ function getFacilityPose({ facilities }: SiteLayout): CameraPose {
 function getCanalPose(layout: SiteLayout): CameraPose {
   const fairway = layout.canal?.fairway;
   const angleRadians = fairway?.getAngle(findNearestDistance(fairway)) ?? 0;
-  const [bridge] = layout.bridges
-    .map(({ center }) => center)
-    .sort((first, second) => getDistanceFromCenter(first) - getDistanceFromCenter(second));
+
   return {
     target: new Vector3(0, 10, 0),
-    distanceM: 380,
-    headingRadians: getHeadingAlong(angleRadians, bridge ? getHeadingTo(bridge) : Math.PI) + 0.25,
-    pitchRadians: 0.24,
+    distanceM: 330,
+    // Southwards, where the sun and the moon glitter on the water.
+    headingRadians: getHeadingAlong(angleRadians, Math.PI) + 0.5,
+    pitchRadians: 0.2,
   };
 }
 
 function getBridgePose(bridge: BridgeLayout): CameraPose {
   const [start, end] = bridge.span;
-  const center = bridge.path.getPoint(bridge.halfLengthM + (start + end) / 2);
+  const headingRadians = getHeadingAlong(bridge.angleRadians, -Math.PI / 2);
+  // Perspective enlarges the nearer tower, so the target moves towards it.
+  const shiftM = -0.1 * (end - start) * Math.sin(headingRadians - bridge.angleRadians);
+  const center = bridge.path.getPoint(bridge.halfLengthM + (start + end) / 2 + shiftM);
   const isPortrait = innerHeight > innerWidth;
   return {
     target: new Vector3(...liftPoint(center, 50)),
-    distanceM: MathUtils.clamp((isPortrait ? 1.6 : 1.25) * (end - start), 300, 1000),
+    distanceM: MathUtils.clamp((isPortrait ? 1.42 : 1.15) * (end - start), 300, 1000),
     // An oblique view fits the whole span on a narrow screen.
-    headingRadians: getHeadingAlong(bridge.angleRadians, -Math.PI / 2) + (isPortrait ? 0.62 : 0.9),
-    pitchRadians: 0.17,
+    headingRadians: headingRadians + (isPortrait ? 0.6 : 0.9),
+    pitchRadians: 0.13,
   };
 }
 

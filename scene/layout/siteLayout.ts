@@ -125,7 +125,10 @@ function createStreets(road: SiteRoad, toPoint: ToPoint, canal: CanalLayout | nu
 
 function createFacility(facility: SiteFacility, center: Point, parcel?: ParcelLayout) {
   const rings = parcel?.polygons.find((polygon) => isInside(center, polygon.flatMap(getSegments)));
-  return { ...facility, plot: (rings && findPlot(rings)) ?? { ...DEFAULT_PLOT, center } };
+  const plot = (rings && findPlot(rings)) ?? { ...DEFAULT_PLOT, center };
+  // Turns the model's front, its positive z side, to the sunny south.
+  const angleRadians = plot.angleRadians + (Math.cos(plot.angleRadians) < 0 ? Math.PI : 0);
+  return { ...facility, plot: { ...plot, angleRadians } };
 }
 
 function placeMass(mass: BuildingMass, [originX, originZ]: Point): SiteLayout['mass'] {

@@ -43,7 +43,7 @@ export const ATMOSPHERE_GLSL = /* glsl */ `
     float height = max(direction.y, 0.0);
     float towardsSun = dot(direction, sunDirection) * 0.5 + 0.5;
     float glow = pow2(pow4(towardsSun)) * exp(-height * 4.5) + 0.22 * towardsSun * exp(-height * 9.0);
-    return mix(zenithColor, horizonColor, exp(-height * 6.5)) + sunGlowColor * glow;
+    return mix(zenithColor, horizonColor, exp(-height * 7.5)) + sunGlowColor * glow;
   }
 
   vec3 getHazeColor(vec3 direction) {
@@ -52,14 +52,14 @@ export const ATMOSPHERE_GLSL = /* glsl */ `
 
   // Haze grows with the distance from the camera, and over the edge of the site's data.
   float getHaze(vec3 position) {
-    float depth = pow(distance(position, cameraPosition) / 3600.0, 1.7);
-    float edge = smoothstep(0.62 * SITE_RADIUS, 1.25 * SITE_RADIUS, length(position.xz));
-    return 1.0 - exp(-depth - 0.5 * edge - 4.0 * flightHaze);
+    float depth = pow(distance(position, cameraPosition) / 4300.0, 1.8);
+    float edge = smoothstep(0.7 * SITE_RADIUS, 1.3 * SITE_RADIUS, length(position.xz));
+    return 1.0 - exp(-depth - 0.35 * edge - 4.0 * flightHaze);
   }
 
   // Applies the ACES curve and the display's gamma, with dithering against banding.
   vec3 toDisplayColor(vec3 color) {
-    color *= 0.8;
+    color *= 0.72;
     color = saturate(color * (2.51 * color + 0.03) / (color * (2.43 * color + 0.59) + 0.14));
     return pow(color, vec3(1.0 / 2.2)) + (getHash(gl_FragCoord.xy) - 0.5) / 255.0;
   }

@@ -34,7 +34,7 @@ export const foamMaterial = createMaterial({
         float armOffset = 1.1 * sqrt(saturate(behind * 6.0)) + 1.25 * behind;
         float arms = exp(-pow2((across - armOffset) / (0.16 + 0.2 * behind)));
         float wash = smoothstep(0.85, 1.0, behind) * exp(-pow2(across / (0.45 + 0.35 * behind)));
-        foam = fade * (0.72 * fade * arms + wash);
+        foam = fade * (0.62 * fade * arms + 0.9 * wash);
         shallows = 0.4 * fade * (wash + 0.4 * arms);
       }
       foam = smoothstep(0.2, 0.95, foam * (0.3 + 1.4 * bubbles));

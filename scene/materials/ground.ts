@@ -17,6 +17,9 @@ export const GroundPattern = {
   rocks: 10,
   /** Keeps its colour at night. */
   luminous: 11,
+  /** Has the vertex colour while the zoning layer is on. */
+  zonedBorder: 12,
+  tiles: 13,
 } as const;
 
 /** Distance between the lamps along a bridge deck. */
@@ -51,16 +54,23 @@ const fragmentShader = /* glsl */ `
     float mottle = getNoise(point, 130.0);
     float grain = getNoise(point, 11.0);
     vec2 groundLight = getGroundLight(vPosition);
-    vec3 grass = mix(vec3(0.065, 0.14, 0.03), vec3(0.17, 0.235, 0.06), mottle) * (0.8 + 0.4 * grain);
-    vec3 asphalt = vec3(0.075, 0.078, 0.086) * (0.75 + 0.35 * mottle + 0.15 * grain);
+    vec3 grass = mix(vec3(0.04, 0.105, 0.028), vec3(0.145, 0.205, 0.06), mottle) * (0.8 + 0.4 * grain);
+    vec3 asphalt = vec3(0.07, 0.073, 0.08) * (0.75 + 0.35 * mottle + 0.15 * grain);
 
     vec3 albedo = vColor * (0.86 + 0.14 * mottle + 0.14 * grain);
     if (pattern == GRASS) {
       albedo = grass;
     } else if (pattern == ZONED_GRASS) {
-      albedo = mix(grass, albedo * 0.42, 0.42 * zoningLayer);
+      // Seen from high above, where the borders are too thin to read, the tint is stronger.
+      float tint = mix(0.09, 0.42, smoothstep(120.0, 520.0, cameraPosition.y));
+      albedo = mix(grass, albedo * 0.42, tint * zoningLayer);
     } else if (pattern == ZONED_PAVING) {
-      albedo = mix(PAVEMENT_COLOR * (0.7 + 0.3 * grain), albedo * 0.5, 0.42 * zoningLayer);
+      albedo = mix(PAVEMENT_COLOR * (0.7 + 0.3 * grain), albedo * 0.5, 0.3 * zoningLayer);
+    } else if (pattern == ZONED_BORDER) {
+      albedo = mix(PAVEMENT_COLOR, albedo * 0.55, 0.8 * zoningLayer);
+    } else if (pattern == TILES) {
+      vec2 tile = vSurface.xy / 2.4;
+      albedo *= 0.75 + 0.25 * getStripe(tile.x, footprint.x / 2.4, 0.04, 0.96) * getStripe(tile.y, footprint.y / 2.4, 0.04, 0.96);
     } else if (pattern >= ASPHALT && pattern <= CROSSING) {
       float marking = pattern == ASPHALT ? 0.0
         : pattern == CROSSING ? getStripe(vSurface.y, footprint.y, 0.25, 0.75)

@@ -60,5 +60,5 @@ export const lineMaterial = createMaterial({ ...options, uniforms: { opacity: { 
 export const overlayLineMaterial = createMaterial({
   ...options,
   depthTest: false,
-  uniforms: { opacity: { value: 0.35 } },
+  uniforms: { opacity: { value: 0.45 } },
 });

@@ -10,15 +10,17 @@ export const SolidPattern = {
   /** Glows at night, in proportion to the parameter. */
   floodlit: 4,
   cladding: 5,
-  apartments: 6,
-  curtainWall: 7,
-  ribbonWindows: 8,
-  shopfront: 9,
-  archedWindows: 10,
-  /** A curtain wall with every window lit. */
-  highlighted: 11,
-  /** The always lit windows of a ship or a coach. */
-  cabinWindows: 12,
+  foliage: 6,
+  /** This pattern and the later ones have windows. */
+  apartments: 7,
+  curtainWall: 8,
+  ribbonWindows: 9,
+  /** This pattern and the later ones have every window lit at night. */
+  shopfront: 10,
+  archedWindows: 11,
+  /** The blue curtain wall of the building mass. */
+  highlighted: 12,
+  cabinWindows: 13,
 } as const;
 
 export const solidMaterial = createMaterial({
@@ -66,9 +68,9 @@ export const solidMaterial = createMaterial({
       float draw = getHash(room + seed * vec2(7.0, 13.0));
       float tone = getHash(room.yx + seed + 5.0);
       float litRatio = pattern >= SHOPFRONT ? 1.0 : 0.24 + 0.3 * getHash(vec2(seed, 9.0));
-      vec3 color = tone < 0.8 ? mix(vec3(1.0, 0.44, 0.13), vec3(1.0, 0.7, 0.36), tone) : vec3(0.6, 0.76, 0.9);
+      vec3 color = tone < 0.8 ? mix(vec3(1.1, 0.42, 0.1), vec3(1.1, 0.68, 0.28), tone) : vec3(0.42, 0.58, 0.72);
       if (pattern == ARCHED_WINDOWS) color = vec3(1.0, 0.62, 0.22);
-      if (pattern == HIGHLIGHTED) color = mix(vec3(0.16, 0.55, 1.0), vec3(0.5, 0.85, 1.0), tone);
+      if (pattern == HIGHLIGHTED) color = mix(vec3(0.06, 0.36, 1.2), vec3(0.2, 0.62, 1.3), tone);
       // Rooms light up one after another through the dusk.
       vec3 light = color * step(draw + 0.001, litRatio * night * 1.01) * (0.55 + 0.9 * fract(tone * 7.0));
       light *= 0.55 + 0.7 * fract(vSurface.y);
@@ -88,6 +90,8 @@ export const solidMaterial = createMaterial({
         albedo *= (0.7 + 0.6 * grain) * (1.0 - 0.3 * getStripe(vSurface.y * 2.0, footprint.y * 2.0, 0.0, 0.3));
       } else if (pattern == FLAT_ROOF) {
         albedo *= 0.85 + 0.3 * grain;
+      } else if (pattern == FOLIAGE) {
+        albedo *= 2.0 * getNoise(vPosition.xz + vPosition.y, 7.0);
       } else if (pattern == CLADDING) {
         albedo *= 1.0 - 0.22 * getStripe(vSurface.x * 2.0, footprint.x * 2.0, 0.0, 0.3);
       } else if (pattern >= APARTMENTS) {
@@ -95,7 +99,7 @@ export const solidMaterial = createMaterial({
       }
 
       float sunlight = getSunlight(vPosition, normal);
-      float lampLight = 1.1 * getGroundLight(vPosition + normal * 3.0).g * exp(-vPosition.y / 6.0) + 0.03;
+      float lampLight = 1.1 * getGroundLight(vPosition + normal * 3.0).g * exp(-vPosition.y / 7.0) + 0.035;
       float skyVisibility = mix(0.55, 1.0, max(smoothstep(0.0, 9.0, vPosition.y), normal.y));
       vec3 irradiance = getIrradiance(normal, sunlight, skyVisibility, lampLight);
       vec3 color = albedo * irradiance;
@@ -109,13 +113,15 @@ export const solidMaterial = createMaterial({
         vec3 mirrored = reflect(view, normal);
         float pane = mix(getHash(floor(vSurface.xy) + seed), 0.5, saturate(footprint.x));
         bool isGlazed = pattern == CURTAIN_WALL || pattern == HIGHLIGHTED;
-        float reflectance = (isGlazed ? 0.2 : 0.07) + 0.1 * pane + 0.5 * pow4(1.0 + dot(view, normal));
-        vec3 tint = pattern == HIGHLIGHTED ? vec3(0.015, 0.17, 0.62) : vec3(0.018, 0.032, 0.045);
-        vec3 glassColor = tint * irradiance
+        float reflectance = (isGlazed ? 0.1 : 0.05) + 0.16 * pow2(pane) + 0.5 * pow4(1.0 + dot(view, normal));
+        vec3 tint = pattern == HIGHLIGHTED ? vec3(0.008, 0.1, 0.5) : mix(vec3(0.02, 0.03, 0.04), vec3(0.03, 0.06, 0.05), getHash(vec2(seed)));
+        // Some windows have their blinds half down.
+        float blind = step(0.72, pane) * step(0.55, fract(vSurface.y)) * float(pattern <= RIBBON_WINDOWS);
+        vec3 glassColor = mix(tint, vec3(0.3, 0.28, 0.24), blind) * irradiance
           + reflectance * getSkyColor(vec3(mirrored.x, abs(mirrored.y) * 0.7, mirrored.z))
           + lightColor * sunlight * pow(max(dot(mirrored, lightDirection), 0.0), 90.0);
         glassColor *= 1.0 - 0.45 * getStripe(vSurface.y, footprint.y, 0.7, 0.82) * float(!isGlazed);
-        color = mix(color, glassColor + 1.5 * getWindowLight(pattern, seed, footprint), glass);
+        color = mix(color, glassColor + 1.05 * getWindowLight(pattern, seed, footprint), glass);
       }
       gl_FragColor = vec4(finishColor(color), 1.0);
     }

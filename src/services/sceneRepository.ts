@@ -11,17 +11,18 @@ import {
 import type { LocalizedNames } from '../domain/language';
 import type { ParcelResult } from '../domain/parcelResult';
 import type { NearbyFacility, NewParcel, Waterway } from '../domain/plan';
-import { computeBuildingMass, type MassResult } from '../domain/scene/buildingMass';
+import { computeBuildingMass, isDistrict, type MassResult } from '../domain/scene/buildingMass';
 import {
   type SceneSite,
   SITE_RADIUS_M,
   type SiteBuilding,
   type SiteFacility,
-  type SiteLabel,
   type SiteParcel,
   type SiteRoad,
 } from '../domain/scene/site';
 import type { Viewpoint } from '../domain/scene/viewpoints';
+import type { Formatters } from '../i18n/formatters';
+import { createSiteLabels } from '../i18n/sceneText';
 import type { PlanPackage } from './planPackage';
 import { selectRowIdsInCells } from './planShapes';
 
@@ -40,8 +41,8 @@ export interface SiteRequest {
   massResult: MassResult | null;
   viewpoint: Viewpoint;
   waterway: Waterway;
-  /** Writes the labels, in the user's language, given the site's facilities, nearest first. */
-  createLabels(facilities: NearbyFacility[]): SiteLabel[];
+  /** Writes the labels in the user's language. */
+  formatters: Formatters;
 }
 
 function findRoads(plan: PlanPackage, bounds: Bounds): Promise<SiteRoad[]> {
@@ -110,7 +111,8 @@ export async function loadBuildingMass(plan: PlanPackage, parcel: NewParcel): Pr
 }
 
 export async function loadSceneSite(plan: PlanPackage, request: SiteRequest): Promise<SceneSite> {
-  const { result, viewpoint } = request;
+  const { result, viewpoint, newParcel } = request;
+  const plot = newParcel && !isDistrict(newParcel) ? newParcel : null;
   const bounds = createBoundsAround(viewpoint.center, 2 * SITE_RADIUS_M);
   const [parcels, buildings, roads, facilityRows] = await Promise.all([
     findParcels(plan, bounds),
@@ -118,15 +120,19 @@ export async function loadSceneSite(plan: PlanPackage, request: SiteRequest): Pr
     findRoads(plan, bounds),
     findFacilities(plan, bounds),
   ]);
-  const measuredFacilities = facilityRows
+  // From the water, labels on the banks would only cover the ships and the bridge.
+  const isOverWater = viewpoint.kind === 'canal' || viewpoint.kind === 'bridge';
+  const getDistanceToCenter = ({ position }: NearbyFacility) =>
+    getDistanceM(viewpoint.center, position);
+  const labelledFacilities = (isOverWater ? [] : facilityRows)
     .map((row) => measureFacility(row, result))
-    .sort((first, second) => first.distanceM - second.distanceM);
+    .sort((first, second) => getDistanceToCenter(first) - getDistanceToCenter(second));
   return {
     center: viewpoint.center,
     focus: viewpoint.focus,
     subject: {
       oldGeometry: result.oldParcel.geometry,
-      parcelRowId: request.newParcel?.rowId ?? null,
+      parcelRowId: plot?.rowId ?? null,
       mass: request.massResult?.mass ?? null,
     },
     zoningTypes: plan.zoningTypes.map(({ id, legendColor, category }) => ({
@@ -144,6 +150,6 @@ export async function loadSceneSite(plan: PlanPackage, request: SiteRequest): Pr
       position: [longitude, latitude],
     })),
     waterway: request.waterway,
-    labels: request.createLabels(measuredFacilities),
+    labels: createSiteLabels(request.formatters, result, plot, labelledFacilities),
   };
 }

@@ -27,7 +27,7 @@ export interface BuildingMass {
   floorAreaM2: number;
 }
 
-export type NoMassReason = 'openSpace' | 'notStated' | 'unrestricted' | 'tooSmall';
+export type NoMassReason = 'openSpace' | 'notStated' | 'unrestricted' | 'district' | 'tooSmall';
 
 export type MassResult = { mass: BuildingMass } | { mass: null; reason: NoMassReason };
 
@@ -45,16 +45,25 @@ const MAX_BLOCK_WIDTH_M = 34;
 /** Blocks that fill more of the envelope than this would stand too close together. */
 const MAX_SPLIT_FILL_RATIO = 0.7;
 const FRONTAGE_TOLERANCE_M = 4;
+const MAX_UNNUMBERED_PLOT_AREA_M2 = 20_000;
 const OPEN_SPACE_CATEGORIES: ZoningCategory[] = ['green', 'agricultural', 'water'];
 
 function getLimit(right: BuildingRight): number {
   return typeof right === 'number' ? right : Infinity;
 }
 
-function findNoMassReason({ rights, zoningType }: NewParcel): NoMassReason | null {
+/** True for a large area that has no parcel number: a whole zone, rather than a building plot. */
+export function isDistrict({ number, areaM2 }: NewParcel): boolean {
+  return number === null && areaM2 > MAX_UNNUMBERED_PLOT_AREA_M2;
+}
+
+function findNoMassReason(parcel: NewParcel): NoMassReason | null {
+  const { rights, zoningType } = parcel;
   const volumeRights = [rights.far, rights.maxHeightM, rights.storeyCount];
   if ([...volumeRights, rights.coverage].includes(0)) return 'openSpace';
-  if (volumeRights.some((right) => typeof right === 'number')) return null;
+  if (volumeRights.some((right) => typeof right === 'number')) {
+    return isDistrict(parcel) ? 'district' : null;
+  }
   if (volumeRights.includes('unrestricted')) return 'unrestricted';
   return OPEN_SPACE_CATEGORIES.includes(zoningType.category) ? 'openSpace' : 'notStated';
 }

@@ -3,7 +3,7 @@ import type { FacilityKind, Waterway, ZoningType } from '../plan';
 import type { BuildingMass } from './buildingMass';
 
 /** A site holds the features within this distance of its centre. Haze covers the rest. */
-export const SITE_RADIUS_M = 1200;
+export const SITE_RADIUS_M = 1500;
 
 /** GeoJSON as the package stores it. The WebView parses it, since Hermes has no JIT compiler. */
 export type GeometryText = string;

@@ -15,7 +15,7 @@ export interface SunPosition {
 export const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
 /** Midnight in Istanbul, which keeps UTC+3 all year. The year moves the sun by under 0.3°. */
-export const SEASON_DATES: Record<Season, Date> = {
+const SEASON_DATES: Record<Season, Date> = {
   equinox: new Date('2027-03-21T00:00+03:00'),
   summer: new Date('2027-06-21T00:00+03:00'),
   winter: new Date('2027-12-21T00:00+03:00'),
@@ -35,10 +35,4 @@ export function getSunPosition(
 
 export function isNight(sun: SunPosition): boolean {
   return sun.altitudeDegrees < NIGHT_ALTITUDE_DEGREES;
-}
-
-/** Formats `minuteOfDay` as HH:MM. */
-export function formatClockTime(minuteOfDay: number): string {
-  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }

@@ -8,17 +8,15 @@ import {
 import type { LocalizedNames } from '../language';
 import type { ParcelResult } from '../parcelResult';
 import type { FacilityKind, NewParcel, OldParcel, Waterway } from '../plan';
+import { isDistrict } from './buildingMass';
 import { getDistanceToSegment, getNearestPoint, getSegments } from './rectangle';
 import type { SiteFocus } from './site';
 
-export interface Viewpoint {
-  id: string;
-  kind: 'parcel' | 'oldParcel' | 'canal' | 'bridge' | FacilityKind;
-  /** Null for the kinds that the app names itself. */
-  names: LocalizedNames | null;
-  center: Position;
-  focus: SiteFocus;
-}
+export type Viewpoint = { id: string; center: Position; focus: SiteFocus } & (
+  | { kind: 'parcel' | 'oldParcel' | 'canal' }
+  | { kind: 'bridge'; names: LocalizedNames }
+  | { kind: FacilityKind; distanceM: number }
+);
 
 function createParcelViewpoint(
   kind: 'parcel' | 'oldParcel',
@@ -26,7 +24,7 @@ function createParcelViewpoint(
 ): Viewpoint {
   const { widthM, heightM } = getBoundsSizeM(parcel.bounds);
   const focus: SiteFocus = { kind: 'parcel', sizeM: Math.max(widthM, heightM) };
-  return { id: kind, kind, names: null, center: parcel.labelPosition, focus };
+  return { id: kind, kind, center: parcel.labelPosition, focus };
 }
 
 function createCanalViewpoint(centerLine: LineGeometry, from: Position): Viewpoint {
@@ -36,7 +34,7 @@ function createCanalViewpoint(centerLine: LineGeometry, from: Position): Viewpoi
     getDistanceToSegment(origin, next) < getDistanceToSegment(origin, best) ? next : best,
   );
   const center = toPosition(getNearestPoint(origin, nearestSegment));
-  return { id: 'canal', kind: 'canal', names: null, center, focus: { kind: 'canal' } };
+  return { id: 'canal', kind: 'canal', center, focus: { kind: 'canal' } };
 }
 
 function getMidpoint({ coordinates }: LineGeometry): Position {
@@ -44,13 +42,20 @@ function getMidpoint({ coordinates }: LineGeometry): Position {
   return [(first[0] + last[0]) / 2, (first[1] + last[1]) / 2];
 }
 
-/** Lists where the camera can fly. The first is `newParcel`, or the old parcel if that is null. */
+/** Returns the allocated parcels, then the others on the old ground; each group largest first. */
+export function listNewParcels({ allocation, overlaps }: ParcelResult): NewParcel[] {
+  const parcels = [...(allocation?.parcels ?? []), ...overlaps].map((entry) => entry.newParcel);
+  return [...new Map(parcels.map((parcel) => [parcel.rowId, parcel])).values()];
+}
+
+/** Lists where the camera can fly. The first is `newParcel` if it is a plot, else the old parcel. */
 export function listViewpoints(
   result: ParcelResult,
   newParcel: NewParcel | null,
   waterway: Waterway,
 ): [Viewpoint, ...Viewpoint[]] {
-  const home = createParcelViewpoint('parcel', newParcel ?? result.oldParcel);
+  const plot = newParcel && !isDistrict(newParcel) ? newParcel : result.oldParcel;
+  const home = createParcelViewpoint('parcel', plot);
   const hasMoved = result.allocation?.parcels.some((parcel) => parcel.relocation !== null);
   return [
     home,
@@ -62,10 +67,10 @@ export function listViewpoints(
       center: getMidpoint(geometry),
       focus: { kind: 'bridge', rowId },
     })),
-    ...result.facilities.map<Viewpoint>(({ kind, names, position }) => ({
+    ...result.facilities.map<Viewpoint>(({ kind, distanceM, position }) => ({
       id: kind,
       kind,
-      names,
+      distanceM,
       center: position,
       focus: { kind: 'facility' },
     })),
