@@ -1,4 +1,4 @@
-import type { AreaGeometry, Bounds, Position } from '../domain/geometry';
+import { type AreaGeometry, type Bounds, getBoundsCenter, type Position } from '../domain/geometry';
 import { isInArea } from '../domain/map/hitTest';
 import { getPositionBounds, isInBounds } from '../domain/map/viewport';
 import type { Bridge, NewParcel, OldParcel, ParcelNumber, ZoningType } from '../domain/plan';
@@ -49,7 +49,7 @@ export async function getNewParcelGeometry(
   return JSON.parse(row.geometry) as AreaGeometry;
 }
 
-/** Returns the numbers of the old parcels whose label is in `bounds`, largest first. */
+/** Returns the numbers of the old parcels labelled in `bounds`, from its centre outwards. */
 export async function findOldParcelNumbers(
   plan: PlanPackage,
   bounds: Bounds,
@@ -58,8 +58,8 @@ export async function findOldParcelNumbers(
     `SELECT block, parcel, label_longitude, label_latitude FROM old_parcels
       WHERE row_id IN (${selectRowIdsInCells(plan, 'old_parcel_cells', bounds)})
       AND label_longitude BETWEEN ? AND ? AND label_latitude BETWEEN ? AND ?
-      ORDER BY area_m2 DESC`,
-    [bounds.west, bounds.east, bounds.south, bounds.north],
+      ORDER BY max(abs(label_longitude - ?), abs(label_latitude - ?))`,
+    [bounds.west, bounds.east, bounds.south, bounds.north, ...getBoundsCenter(bounds)],
   );
   return rows.map(readLabelRow);
 }
