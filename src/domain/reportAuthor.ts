@@ -5,7 +5,7 @@ import { normalizeDigits } from './text';
 export const MAX_AUTHOR_TEXT_LENGTH = 80;
 
 /** 7 to 15 digits of any country, with the separators that people write between them. */
-const PHONE_PATTERN = /^\(?\+?(?:[ ().-]{0,2}[0-9]){7,15}$/;
+const PHONE_PATTERN = /^\(?\+?(?:[ ()./-]{0,3}[0-9]){7,15}$/;
 
 const lineSchema = z
   .string()

@@ -27,7 +27,7 @@ export function useParcelLinks(): void {
     if (!(await findOldParcel(plan, oldParcelId)))
       return showToast({ message: t('links.unknown') });
     // Back must end at Home. The intro stays unseen, so it opens at the next launch.
-    if (navigation?.getRootState().routes[0]?.name === 'Intro') {
+    if (navigation?.getRootState()?.routes[0]?.name === 'Intro') {
       navigation.resetRoot({ index: 0, routes: [{ name: 'Tabs' }] });
     }
     await openParcel({ oldParcelId, destination: 'Scene', asksFirst: true });

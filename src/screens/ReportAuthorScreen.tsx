@@ -12,7 +12,7 @@ import { Notice } from '../components/common/Notice';
 import { Screen, ScreenScroll } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { AuthorField } from '../components/report/AuthorField';
-import { DiscardGuard } from '../components/requests/DiscardGuard';
+import { DiscardGuard } from '../components/common/DiscardGuard';
 import { reportAuthorSchema } from '../domain/reportAuthor';
 import { useShowToast } from '../hooks/useShowToast';
 import type { RootScreenProps } from '../navigation/routes';
@@ -50,7 +50,7 @@ export function ReportAuthorScreen({ navigation }: RootScreenProps<'ReportAuthor
           {isError && <Notice tone="danger" message={t('common.saveFailed')} />}
           <Button label={t('common.save')} isBusy={isPending} onPress={() => void submitForm()} />
         </ScreenScroll>
-        <DiscardGuard isSent={isSuccess} />
+        <DiscardGuard isSaved={isSuccess} />
       </FormProvider>
     </Screen>
   );

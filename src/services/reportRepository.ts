@@ -1,12 +1,16 @@
-import type { AreaGeometry, Bounds } from '../domain/geometry';
+import type { AreaGeometry } from '../domain/geometry';
 import { createParcelLink } from '../domain/parcelLink';
 import type { ParcelResult } from '../domain/parcelResult';
-import type { PlanSection } from '../domain/plan';
 import { CARD_DRAWING_SIZE } from '../report/cardDrawing';
+import {
+  focusOnAllocatedParcel,
+  focusOnOldParcel,
+  getSectionBounds,
+  type SectionFocus,
+} from '../report/parcelSection';
 import {
   ALLOCATION_DRAWING_SIZE,
   type DrawingSize,
-  getDrawingBounds,
   MAIN_DRAWING_SIZE,
   type ParcelReportData,
 } from '../report/pdf/reportData';
@@ -17,8 +21,8 @@ import { getPlanSection } from './planShapes';
 
 export type CardData = Pick<ParcelReportData, 'result' | 'link' | 'qrCodeSvg' | 'section'>;
 
-function readDrawing(plan: PlanPackage, bounds: Bounds, size: DrawingSize): Promise<PlanSection> {
-  return getPlanSection(plan, getDrawingBounds(bounds, size));
+function readDrawing(plan: PlanPackage, focus: SectionFocus, { width, height }: DrawingSize) {
+  return getPlanSection(plan, getSectionBounds(focus, width, height));
 }
 
 async function readSharedData(
@@ -28,7 +32,7 @@ async function readSharedData(
   size: DrawingSize,
 ): Promise<CardData> {
   const link = createParcelLink(linkBaseUrl, result.oldParcel.id);
-  const section = await readDrawing(plan, result.oldParcel.bounds, size);
+  const section = await readDrawing(plan, focusOnOldParcel(result), size);
   return { result, link, qrCodeSvg: await renderQrCode(link), section };
 }
 
@@ -53,7 +57,7 @@ export async function findReportData(
     Promise.all(
       (allocation?.parcels ?? []).map(async (parcel) => ({
         parcel,
-        section: await readDrawing(plan, parcel.newParcel.bounds, ALLOCATION_DRAWING_SIZE),
+        section: await readDrawing(plan, focusOnAllocatedParcel(parcel), ALLOCATION_DRAWING_SIZE),
       })),
     );
   const results = await findParcelResults(plan, oldParcelIds);

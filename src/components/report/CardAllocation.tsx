@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { AllocatedParcel, Allocation } from '../../domain/parcelResult';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
-  formatHeight,
   formatNewParcelName,
   formatOwnership,
   formatRatioRight,
@@ -33,8 +32,6 @@ function AllocatedRow({ parcel, oldNeighbourhoodId }: AllocatedRowProps) {
     formatOwnership(formatters, ownershipRatio),
     rights.far !== null &&
       t('report.card.far', { value: formatRatioRight(formatters, rights.far) }),
-    [rights.maxHeightM, rights.storeyCount].some((limit) => typeof limit === 'number') &&
-      formatHeight(formatters, rights),
   ];
   return (
     <View style={styles.row}>

@@ -80,7 +80,7 @@ export function CardZoning({ result }: { result: ParcelResult }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
+  section: { gap: 5 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1, fontSize: 13 },
 });

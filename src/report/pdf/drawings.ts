@@ -9,6 +9,7 @@ import { type CanvasPoint, createSectionCanvas } from '../sectionCanvas';
 import type { SectionMarker } from '../sectionMarkers';
 import { listCorners } from './corners';
 import { createGraphic, type Layout } from './layout';
+import { findMarkerPosition } from './markerPosition';
 import {
   ALLOCATION_DRAWING_SIZE,
   type DrawingSize,
@@ -65,10 +66,13 @@ export function createOldParcelDrawing(formatters: Formatters, data: ParcelRepor
       render: (point) => renderCornerMarker(name, point).source,
     }),
   );
-  const numberMarkers = result.overlaps.map(({ newParcel }, index): SectionMarker => ({
-    position: newParcel.labelPosition,
-    render: (point) => renderNumberMarker(formatters.formatInteger(index + 1), point).source,
-  }));
+  const numberMarkers = result.overlaps.flatMap(({ newParcel }, index): SectionMarker[] => {
+    const shape = section.shapes.find((candidate) => candidate.rowId === newParcel.rowId);
+    if (!shape) return [];
+    const position = findMarkerPosition(newParcel.labelPosition, shape.geometry, section.bounds);
+    const number = formatters.formatInteger(index + 1);
+    return [{ position, render: (point) => renderNumberMarker(number, point).source }];
+  });
   return createDrawing(formatters, {
     section,
     focus: focusOnOldParcel(result),

@@ -20,7 +20,7 @@ import { createColorChip, createSymbol, renderNumberMarker } from './symbols';
 
 const BAR_HEIGHT = 12;
 /** Floor area ratio, height and coverage. */
-const RIGHTS_WIDTHS = [100, 124, 100];
+const RIGHTS_WIDTHS = [96, 142, 92];
 const SHARE_WIDTH = 88;
 
 interface TableRow {

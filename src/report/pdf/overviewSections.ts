@@ -48,7 +48,7 @@ export function createFactsSection(formatters: Formatters, result: ParcelResult)
   const createTile = (fact: LabelledValue) =>
     createBox('tile', [8, 12], createFigure(fact, 'secondary'));
   const block = oldParcel.block === NO_BLOCK ? '–' : String(oldParcel.block);
-  const numberWidth = allocation ? 96 : 204;
+  const numberWidth = allocation ? 90 : 204;
   const cells: Cell[] = [
     { width: numberWidth, content: createTile({ label: t('common.block'), value: block }) },
     {
@@ -56,7 +56,7 @@ export function createFactsSection(formatters: Formatters, result: ParcelResult)
       content: createTile({ label: t('common.parcel'), value: String(oldParcel.parcel) }),
     },
     {
-      width: allocation ? 160 : undefined,
+      width: allocation ? 156 : undefined,
       content: createTile(describeOldArea(formatters, oldParcel)),
     },
   ];

@@ -1,4 +1,4 @@
-import { type AreaGeometry, type Bounds, fitBounds } from '../../domain/geometry';
+import type { AreaGeometry } from '../../domain/geometry';
 import type { AllocatedParcel, ParcelResult } from '../../domain/parcelResult';
 import type { PlanSection } from '../../domain/plan';
 import type { ReportAuthor } from '../../domain/reportAuthor';
@@ -6,7 +6,6 @@ import type { Formatters } from '../../i18n/formatters';
 
 export const MAIN_DRAWING_SIZE = { width: 534, height: 390 };
 export const ALLOCATION_DRAWING_SIZE = { width: 270, height: 190 };
-const PARCEL_FILL_RATIO = 0.64;
 
 export interface DrawingSize {
   width: number;
@@ -27,8 +26,4 @@ export interface ReportOptions {
   formatters: Formatters;
   author: ReportAuthor;
   date: Date;
-}
-
-export function getDrawingBounds(parcelBounds: Bounds, { width, height }: DrawingSize): Bounds {
-  return fitBounds(parcelBounds, width / height, PARCEL_FILL_RATIO);
 }

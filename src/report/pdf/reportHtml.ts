@@ -69,13 +69,17 @@ function createParcelPages(options: ReportOptions, data: ParcelReportData): Page
     isArticle18: result.oldParcel.isArticle18,
     qrCode: data,
   };
+  // Several allocations leave room on the first page for their distances, but not for the drawing.
+  const isNearbyFirst = data.allocations.length > 1;
+  const nearbySection = createNearbySection(formatters, result);
   return createPages(options, result.plan, heading, [
     createFactsSection(formatters, result),
     createAllocationSection(formatters, data),
+    ...(isNearbyFirst ? [nearbySection] : []),
     createDrawingSection(formatters, data),
     createGroundSection(formatters, result),
     ...createNoteSections(formatters, result),
-    createNearbySection(formatters, result),
+    ...(isNearbyFirst ? [] : [nearbySection]),
     createCornerSection(formatters, result),
     createSourceSection(formatters, data),
   ]);
