@@ -115,10 +115,10 @@ def upgrade() -> None:
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("old_parcel_id", sa.String(), nullable=False),
         sa.Column("plan_version_seen", sa.String(), nullable=False),
-        sa.Column("baseline_plan_id", sa.Integer(), nullable=True),
+        sa.Column("outdated_plan_id", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], ondelete="CASCADE"),
-        sa.ForeignKeyConstraint(["baseline_plan_id"], ["plans.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["outdated_plan_id"], ["plans.id"], ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("account_id", "old_parcel_id"),
     )

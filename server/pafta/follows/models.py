@@ -14,7 +14,7 @@ class Follow(SQLModel, table=True):
     account_id: UUID = Field(foreign_key="accounts.id", ondelete="CASCADE")
     old_parcel_id: str
     plan_version_seen: str
-    # The plan that the next publication is compared with: the later of the version that the user
-    # has seen and the last one that alerts were computed for. None before the first publication.
-    baseline_plan_id: int | None = Field(foreign_key="plans.id", ondelete="SET NULL")
+    # Set if the user followed from an outdated plan. The next publication is then compared with
+    # that plan instead of the previous one, so that it reports the changes that the user skipped.
+    outdated_plan_id: int | None = Field(foreign_key="plans.id", ondelete="SET NULL")
     created_at: datetime = Field(default_factory=get_current_time)

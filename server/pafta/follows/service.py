@@ -55,13 +55,12 @@ def save_follows(session: Session, account_id: UUID, updates: list[FollowUpdate]
                 account_id=account_id,
                 old_parcel_id=update.old_parcel_id,
                 plan_version_seen=update.plan_version_seen,
-                baseline_plan_id=seen_plan_id or latest_plan_id,
+                outdated_plan_id=None if seen_plan_id == latest_plan_id else seen_plan_id,
             )
             continue
         follow.plan_version_seen = update.plan_version_seen
-        if seen_plan_id:
-            # A device with an older plan must not make the next publication repeat an alert.
-            follow.baseline_plan_id = max(seen_plan_id, follow.baseline_plan_id or 0)
+        if follow.outdated_plan_id and seen_plan_id:
+            follow.outdated_plan_id = max(follow.outdated_plan_id, seen_plan_id)
     if len(follows) > MAX_FOLLOW_COUNT:
         message = f"An account may follow at most {MAX_FOLLOW_COUNT} parcels"
         raise ApiError(ErrorCode.LIMIT_REACHED, message)

@@ -3,7 +3,7 @@
 import re
 
 from pafta.plan_builder.values import parse_area, resolve_area
-from pafta.plan_package.identifiers import NO_BLOCK, make_old_parcel_id
+from pafta.plan_package.identifiers import make_old_parcel_id, parse_parcel_number
 from pafta.plan_package.models import OldParcel
 from pafta.plan_package.reader import PlanPackage
 
@@ -12,7 +12,6 @@ PRICE_PATTERN = re.compile(
     r"(?:[.,]00)? ?(?:₺|TL|TRY)?",
     re.IGNORECASE,
 )
-PARCEL_NUMBER_PATTERN = re.compile(r"\s*(?:([0-9]{1,9})\s*[/-]\s*)?([0-9]{1,9})\s*")
 
 
 def parse_price(text: str) -> int:
@@ -51,10 +50,7 @@ def resolve_zoning_type_id(package: PlanPackage, text: str) -> str:
 
 
 def resolve_parcel(package: PlanPackage, neighbourhood_id: str, text: str) -> OldParcel:
-    match = PARCEL_NUMBER_PATTERN.fullmatch(text)
-    if match is None:
-        raise ValueError(f"Invalid parcel {text!r}; expected BLOCK/PARCEL, such as 142/7")
-    parcel_id = make_old_parcel_id(neighbourhood_id, int(match[1] or NO_BLOCK), int(match[2]))
+    parcel_id = make_old_parcel_id(neighbourhood_id, *parse_parcel_number(text))
     parcel = package.find_old_parcel(parcel_id)
     if parcel is None:
         raise ValueError(f"Parcel {parcel_id} is not in plan version {package.metadata.version}")

@@ -1,8 +1,9 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
+from fastapi.concurrency import run_in_threadpool
 
-from pafta.dependencies import SessionDep
+from pafta.dependencies import ServicesDep, SessionDep
 from pafta.errors import ApiError, ErrorCode
 from pafta.listings import service
 from pafta.listings.models import Listing, ListingStatus
@@ -13,9 +14,12 @@ router = APIRouter(tags=["listings"])
 
 
 @router.get("/listings")
-def list_listings(query: Annotated[ListingQuery, Query()], session: SessionDep) -> ListingPage:
+async def list_listings(
+    query: Annotated[ListingQuery, Query()], services: ServicesDep
+) -> ListingPage:
     """Return one page of active listings. No sign-in is needed."""
-    return service.list_active_listings(session, query)
+    # The busiest route enters the thread pool once. A sync route with a session does so four times.
+    return await run_in_threadpool(service.list_active_listings, services.engine, query)
 
 
 @router.get("/listings/{listingId}")

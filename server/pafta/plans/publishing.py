@@ -83,4 +83,5 @@ def publish_package(
     ]
     session.exec(insert(PlanParcel), params=parcel_rows)
     diff = diff_content_hashes(previous_hashes, content_hashes)
-    return Publication(plan, diff, queue_alerts(session, plan))
+    alert_count = queue_alerts(session, previous_plan, plan) if previous_plan else 0
+    return Publication(plan, diff, alert_count)

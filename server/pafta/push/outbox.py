@@ -1,8 +1,7 @@
 from typing import Any
 
-from sqlalchemy import ScalarSelect
-from sqlalchemy.orm import Mapped
-from sqlmodel import Session, col, insert, literal, select, update
+from sqlalchemy import ColumnElement, ScalarSelect
+from sqlmodel import Session, col, func, insert, literal, select, update
 
 from pafta.auth.models import Login
 from pafta.clock import get_current_time
@@ -11,7 +10,7 @@ from pafta.plans.models import Plan, PlanParcel
 from pafta.push.models import Alert, PushDevice
 
 
-def select_followed_hash(plan_id: Mapped[int | None] | int) -> ScalarSelect[str]:
+def select_followed_hash(plan_id: ColumnElement[Any] | int) -> ScalarSelect[str]:
     """Return the followed parcel's content hash in a plan, or NULL if the plan lacks it."""
     # A subquery always uses the primary key. A join would be planned without statistics on the
     # rows that this transaction inserted.
@@ -22,9 +21,9 @@ def select_followed_hash(plan_id: Mapped[int | None] | int) -> ScalarSelect[str]
     )
 
 
-def queue_alerts(session: Session, plan: Plan) -> int:
+def queue_alerts(session: Session, previous_plan: Plan, plan: Plan) -> int:
     """Queue an alert for each device whose followed parcel differs in plan. Return their count."""
-    baseline_hash = select_followed_hash(col(Follow.baseline_plan_id))
+    baseline_hash = select_followed_hash(func.coalesce(Follow.outdated_plan_id, previous_plan.id))
     current_hash = select_followed_hash(plan.id)
     columns: dict[str, Any] = {
         "follow_id": col(Follow.id),
@@ -39,7 +38,6 @@ def queue_alerts(session: Session, plan: Plan) -> int:
         .join(Login, col(Login.account_id) == Follow.account_id)
         .join(PushDevice)
         .where(
-            col(Follow.baseline_plan_id).is_not(None),
             # An app release may bundle a version before the server publishes it.
             Follow.plan_version_seen != plan.version,
             baseline_hash.is_distinct_from(current_hash),
@@ -51,5 +49,9 @@ def queue_alerts(session: Session, plan: Plan) -> int:
         insert(Alert).from_select(list(columns), alert_rows),
         execution_options={"preserve_rowcount": True},
     )
-    session.exec(update(Follow).values(baseline_plan_id=plan.id))
+    session.exec(
+        update(Follow)
+        .where(col(Follow.outdated_plan_id).is_not(None))
+        .values(outdated_plan_id=None)
+    )
     return result.rowcount

@@ -57,13 +57,16 @@ def test_parcel_that_left_the_plan_is_named(user, publish_plan, run_dispatch, pu
     assert message.body == "Boyalık 8 is not part of plan version 2."
 
 
-def test_change_in_a_version_that_the_device_skipped_alerts(user, publish_plan, deliver_alerts):
+def test_change_in_a_version_that_the_device_skipped_alerts_once(
+    user, publish_plan, deliver_alerts
+):
     publish_plan("1")
     publish_plan("2")
     user.register_push_token()
     user.follow_parcels(CHANGED_ID, UNCHANGED_ID, version="1")
 
     publish_plan("3")
+    publish_plan("4")
 
     assert deliver_alerts() == [(CHANGED_ID, "3")]
 

@@ -26,11 +26,12 @@ def build_plan(directory, version, ratios_by_parcel):
 
 
 def build_plan_versions(directory):
-    """Version 1.1 reorders version 1. Version 2 changes and removes a parcel, and 3 repeats 2."""
+    """Version 1.1 reorders version 1. Version 2 changes and removes a parcel; 3 and 4 keep it."""
     versions = {
         "1": {6: 0.5, 7: 1.0, 8: 2.0},
         "1.1": {8: 2.0, 7: 1.0, 6: 0.5},
         "2": {6: 0.5, 7: 1.5},
         "3": {6: 0.5, 7: 1.5},
+        "4": {6: 0.5, 7: 1.5},
     }
     return {version: build_plan(directory, version, ratios) for version, ratios in versions.items()}
