@@ -14,6 +14,7 @@ from pafta.plan_builder.map_layers_geometry import (
     merge_polygons,
     remove_small_areas,
     simplify_shapes,
+    square_corners,
     subdivide_shapes,
 )
 from pafta.plan_builder.plan import Plan
@@ -21,7 +22,7 @@ from pafta.plan_builder.sql import insert_columns, insert_rows
 
 
 @dataclass(frozen=True)
-class ZoningLevel:
+class DistrictLevel:
     gap_m: float  # polygons of one colour merge across gaps up to this width
     growth_m: float  # polygons grow by this distance, which closes the streets between colours
     tolerance_m: float
@@ -29,14 +30,19 @@ class ZoningLevel:
     cell_size_degrees: float
 
 
-# The first level holds street blocks, and the others districts. Each derives from the one before.
-ZONING_LEVELS = (
-    ZoningLevel(0.5, 0, 3, 20, 0.008),
-    ZoningLevel(33, 0, 7, 1_000, 0.02),
-    ZoningLevel(45, 5, 15, 11_500, 0.04),
-    ZoningLevel(70, 3, 25, 25_000, 0.08),
-    ZoningLevel(120, 3, 45, 70_000, 0.16),
-    ZoningLevel(240, 0, 120, 500_000, 0.32),
+# Parcels of one colour that touch merge into a street block.
+BLOCK_GAP_M = 0.5
+BLOCK_TOLERANCE_M = 1.5
+BLOCK_MIN_AREA_M2 = 20
+BLOCK_CELL_SIZE_DEGREES = 0.008
+
+# The first level derives from the blocks, and each of the others from the one before.
+DISTRICT_LEVELS = (
+    DistrictLevel(33, 0, 7, 1_000, 0.02),
+    DistrictLevel(45, 5, 15, 11_500, 0.04),
+    DistrictLevel(70, 3, 25, 25_000, 0.08),
+    DistrictLevel(120, 3, 45, 70_000, 0.16),
+    DistrictLevel(240, 0, 120, 500_000, 0.32),
 )
 
 # Road classes, tolerance in metres, and cell size in degrees.
@@ -97,7 +103,11 @@ def _compute_zoning_levels(plan: Plan) -> Iterator[MapLevel]:
     parcels = plan.new_parcels
     colors = [plan.zoning_types[record.zoning_type].legend_color for record in parcels.records]
     shapes = Shapes(parcels.metric_geometries, np.array(colors))
-    for level in ZONING_LEVELS:
+    shapes = merge_polygons(shapes, BLOCK_GAP_M, growth_m=0, tolerance_m=BLOCK_GAP_M / 2)
+    shapes = simplify_shapes(square_corners(shapes), BLOCK_TOLERANCE_M)
+    shapes = remove_small_areas(shapes, BLOCK_MIN_AREA_M2)
+    yield _make_level(plan, "zoning", shapes, BLOCK_TOLERANCE_M, BLOCK_CELL_SIZE_DEGREES)
+    for level in DISTRICT_LEVELS:
         if len(shapes.geometries) == 0:
             return
         shapes = merge_polygons(shapes, level.gap_m, level.growth_m, level.tolerance_m)

@@ -14,6 +14,8 @@ MIN_PIECE_SIZE_M = 10
 MITRE_LIMIT = 2
 # One hole can stand for several omitted polygons, so holes are filled up to a larger area.
 HOLE_AREA_FACTOR = 8
+MAX_CORNER_RADIUS_M = 12
+MAX_CORNER_AREA_M2, MAX_CORNER_AREA_RATIO = 200, 0.03
 
 
 @dataclass(frozen=True)
@@ -42,7 +44,9 @@ def merge_polygons(shapes: Shapes, gap_m: float, growth_m: float, tolerance_m: f
     """Merge polygons of one style that are at most `gap_m` apart, and grow them by `growth_m`."""
     labels = _label_components(shapes, gap_m)
     order = np.argsort(labels, kind="stable")
-    groups = shapely.geometrycollections(shapes.geometries[order], indices=labels[order])
+    groups = np.asarray(
+        shapely.geometrycollections(shapes.geometries[order], indices=labels[order])
+    )
     _, first_indices = np.unique(labels, return_index=True)
     # Buffering a collection also dissolves it, and is faster than a union of buffers.
     expanded = shapely.simplify(
@@ -50,6 +54,21 @@ def merge_polygons(shapes: Shapes, gap_m: float, growth_m: float, tolerance_m: f
     )
     merged = _offset_polygons(expanded, growth_m - gap_m / 2)
     return shapes.select(first_indices).replace_geometries(merged)
+
+
+def square_corners(shapes: Shapes) -> Shapes:
+    """Replace rounded corners with single vertices. Simplifying them instead would skew the edges.
+
+    Shrinking and regrowing also erases narrow parts, so a polygon whose area changes is kept as is.
+    """
+    polygons = shapes.geometries
+    squared = _offset_polygons(
+        _offset_polygons(polygons, -MAX_CORNER_RADIUS_M), MAX_CORNER_RADIUS_M
+    )
+    areas = shapely.area(polygons)
+    max_changes = np.minimum(MAX_CORNER_AREA_M2, areas * MAX_CORNER_AREA_RATIO)
+    is_similar = np.abs(shapely.area(squared) - areas) <= max_changes
+    return shapes.replace_geometries(np.where(is_similar, squared, polygons))
 
 
 def remove_small_areas(shapes: Shapes, min_area_m2: float) -> Shapes:
@@ -69,7 +88,7 @@ def merge_lines(shapes: Shapes) -> Shapes:
     """Join the lines of one style that continue each other."""
     styles, labels = np.unique(shapes.styles, return_inverse=True)
     order = np.argsort(labels, kind="stable")
-    groups = shapely.multilinestrings(shapes.geometries[order], indices=labels[order])
+    groups = np.asarray(shapely.multilinestrings(shapes.geometries[order], indices=labels[order]))
     return Shapes(groups, styles).replace_geometries(shapely.line_merge(groups))
 
 
@@ -95,9 +114,11 @@ def _label_components(shapes: Shapes, gap_m: float) -> IndexArray:
     """Number, from 0, the groups of one style that are connected by gaps of at most `gap_m`."""
     geometries = shapes.geometries
     search_boxes = shapely.box(*(shapely.bounds(geometries) + gap_m * np.array([-1, -1, 1, 1])).T)
-    pairs = shapely.STRtree(geometries).query(search_boxes)
-    pairs = pairs[:, (pairs[0] < pairs[1]) & (shapes.styles[pairs[0]] == shapes.styles[pairs[1]])]
-    first, second = pairs[:, shapely.dwithin(*geometries[pairs], gap_m)]
+    first, second = shapely.STRtree(geometries).query(search_boxes)
+    is_candidate = (first < second) & (shapes.styles[first] == shapes.styles[second])
+    first, second = first[is_candidate], second[is_candidate]
+    is_near = shapely.dwithin(geometries[first], geometries[second], gap_m)
+    first, second = first[is_near], second[is_near]
 
     labels = np.arange(len(geometries))
     while (labels[first] != labels[second]).any():
@@ -121,7 +142,7 @@ def _remove_overlaps(polygons: GeometryArray) -> GeometryArray:
     indices, group_indices = np.unique(larger, return_inverse=True)
     result = polygons.copy()
     if len(indices) > 0:
-        groups = shapely.geometrycollections(polygons[smaller], indices=group_indices)
+        groups = np.asarray(shapely.geometrycollections(polygons[smaller], indices=group_indices))
         cutouts = shapely.union_all(groups[:, np.newaxis], axis=1)
         result[indices] = shapely.difference(polygons[indices], cutouts)
     return result
