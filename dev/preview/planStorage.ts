@@ -4,23 +4,15 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { adaptSqliteDatabase } from '../../src/native/sqliteDatabase';
 import type { PlanStorage } from '../../src/platform/planStorage';
 import planAssetId from '../assets/plan.db';
+import { createMemoryPlanStorage } from '../memoryPlanStorage';
 
-const BUNDLED_FILE_NAME = 'bundled.db';
-
-/** Keeps the packages in memory, since a browser has no file system. */
+/** A browser has no file system, so a downloaded package lasts until the page reloads. */
 export function createPreviewPlanStorage(): PlanStorage {
-  const files = new Map<string, Uint8Array>();
-  return {
-    async installBundledPackage() {
+  return createMemoryPlanStorage({
+    async readBundledPackage() {
       const response = await fetch(Asset.fromModule(planAssetId).uri);
-      if (!response.ok) return null;
-      files.set(BUNDLED_FILE_NAME, new Uint8Array(await response.arrayBuffer()));
-      return BUNDLED_FILE_NAME;
+      return response.ok ? new Uint8Array(await response.arrayBuffer()) : null;
     },
-    async openDatabase(fileName) {
-      const bytes = files.get(fileName);
-      if (!bytes) throw new Error(`File "${fileName}" does not exist`);
-      return adaptSqliteDatabase(await deserializeDatabaseAsync(bytes));
-    },
-  };
+    openBytes: async (bytes) => adaptSqliteDatabase(await deserializeDatabaseAsync(bytes)),
+  });
 }

@@ -8,15 +8,17 @@ import { adaptSqliteDatabase } from './sqliteDatabase';
 /** `bundledAssetId` is the result of requiring the package file, or null if none is bundled. */
 export function createNativePlanStorage(bundledAssetId: number | null): PlanStorage {
   const directory = new Directory(Paths.document, 'plans');
+  const getFile = (fileName: string) => new File(directory, fileName);
+
   return {
     async installBundledPackage() {
       if (bundledAssetId === null) return null;
       const asset = Asset.fromModule(bundledAssetId);
-      const file = new File(directory, `${asset.hash}.db`);
+      const file = getFile(`${asset.hash}.db`);
       if (!file.exists) {
         directory.create({ idempotent: true });
         const { localUri, uri } = await asset.downloadAsync();
-        const partialFile = new File(directory, `${asset.hash}.partial`);
+        const partialFile = getFile(`${asset.hash}.partial`);
         await new File(localUri ?? uri).copy(partialFile, { overwrite: true });
         await partialFile.move(file);
       }
@@ -24,5 +26,19 @@ export function createNativePlanStorage(bundledAssetId: number | null): PlanStor
     },
     openDatabase: async (fileName) =>
       adaptSqliteDatabase(await openDatabaseAsync(fileName, {}, directory.uri)),
+    listFiles: () => (directory.exists ? directory.list().map((entry) => entry.name) : []),
+    readFile: (fileName) => getFile(fileName).bytes(),
+    // Both platforms' HTTP clients decode gzip, and fail a download that stalls.
+    async downloadFile(url, fileName, onProgress) {
+      directory.create({ idempotent: true });
+      await File.downloadFileAsync(url, getFile(fileName), {
+        idempotent: true,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+    },
+    renameFile: (fileName, newFileName) =>
+      getFile(fileName).move(getFile(newFileName), { overwrite: true }),
+    deleteFile: (fileName) => getFile(fileName).delete(),
+    getFreeBytes: () => Paths.availableDiskSpace,
   };
 }
