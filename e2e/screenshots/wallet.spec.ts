@@ -24,9 +24,9 @@ captureScreens('purchase', async ({ page, t, open, query, capture }) => {
   await capture('purchase');
   await page.getByRole('button', { name: t('wallet.balance.credits', { count: 5 }) }).click();
   await capture('purchase-pending');
-  await page.getByText(t('store.outcomes.purchased')).waitFor();
+  await page.getByText(t('store.signIn.afterPurchase')).waitFor();
   await capture('purchase-complete');
-  await page.getByText(t('store.outcomes.purchased')).waitFor({ state: 'hidden' });
+  await page.getByText(t('store.signIn.afterPurchase')).waitFor({ state: 'hidden' });
   await pressButton(page, t('common.back'));
 
   await selectTab(page, t('common.tabs.store'));
@@ -69,7 +69,7 @@ captureScreens('history', async ({ page, t, open, query, capture }) => {
   await selectTab(page, t('common.tabs.store'));
   await capture('store-subscribed');
   await page.context().setOffline(true);
-  await page.getByText(t('store.offline')).waitFor();
+  await page.getByText(t('common.needsConnection')).waitFor();
   await capture('store-offline');
   await selectTab(page, t('common.tabs.account'));
   await capture('account-subscribed');

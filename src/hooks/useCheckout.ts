@@ -52,7 +52,7 @@ export function useCheckout(onCredited?: () => void): Checkout {
     const message = t(`store.outcomes.${outcome}`);
     if (outcome !== 'purchased' || authStore.getState().session) return { message };
     return {
-      message: `${message} ${t('store.signIn.message')}`,
+      message: t('store.signIn.afterPurchase'),
       action: { label: t('store.signIn.action'), onPress: () => navigation.navigate('SignIn') },
     };
   }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { INITIAL_WALLET } from '../domain/wallet/wallet';
 import { createTestBilling } from '../testing/billing';
-import { openResult, pressButton, renderApp, submitQuery } from '../testing/renderApp';
+import { openResult, pressButton, renderApp, selectTab, submitQuery } from '../testing/renderApp';
 import { failNextStorageWrite, readWallet, seedWallet, WALLETS } from '../testing/wallet';
 
 const RESULT_HEADING = 'PLANNED ON THE OLD GROUND';
@@ -24,6 +24,7 @@ describe('with free queries', () => {
     useNetInfo.mockReturnValue({ isConnected: false });
     await renderApp({ settings: null });
     await pressButton('Skip');
+    await selectTab('Query');
     await openResult('Baklalı', '142', '7');
 
     expect(screen.getByText(/^Free to reopen until/)).toBeOnTheScreen();

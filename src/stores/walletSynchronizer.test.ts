@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakePurchase } from '../../dev/fakeBilling';
 import { countCredits } from '../domain/wallet/balance';

@@ -61,7 +61,7 @@ export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps) {
             <AppText tone="bodyText">{neighbourhood}</AppText>
           </View>
           {zoningType && (
-            <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+            <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
               {formatName(zoningType.names)}
             </AppText>
           )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Checkout, useProducts } from '../../hooks/useCheckout';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { NeedsConnectionState } from '../common/ApiFailure';
 import { Button } from '../common/Button';
 import { LoadingState, StateMessage } from '../common/StateMessage';
 import { PackSection } from './PackSection';
@@ -31,20 +32,7 @@ export function ProductCatalog({ checkout }: { checkout: Checkout }) {
     );
   }
   if (isOffline || isError) {
-    return (
-      <StateMessage
-        icon="cloud-off-outline"
-        title={t('common.needsConnection')}
-        message={t('store.offline')}
-      >
-        <Button
-          icon="refresh"
-          label={t('common.retry')}
-          isBusy={isFetching}
-          onPress={() => void refetch()}
-        />
-      </StateMessage>
-    );
+    return <NeedsConnectionState isRetrying={isFetching} onRetry={() => void refetch()} />;
   }
   if (!products) return <LoadingState />;
   return (

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPurchase, createWallet } from '../../testing/walletFixtures';
 import { countCredits, countUnits } from './balance';
