@@ -24,6 +24,9 @@ captureScreens('listings and requests', async (context) => {
   await capture('listings');
   await pressButton(page, new RegExp(`^${t('listings.zoning')}:`));
   await capture('listings-zoning-filter');
+  await page.route(/zoningTypeId=/, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await page.getByRole('radio').last().click();
   await capture('listings-no-match');
   await pressButton(page, t('listings.clearFilters'));

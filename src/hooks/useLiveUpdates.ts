@@ -23,17 +23,27 @@ export function useLiveUpdates(): void {
     if (!isOnline || !isFocused) return;
     let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
+    function scheduleListingsRefetch(): void {
+      refetchTimer ??= setTimeout(() => {
+        refetchTimer = undefined;
+        // A refetch would cancel the page that the user is waiting for.
+        if (queryClient.isFetching({ queryKey: LISTINGS_KEY })) scheduleListingsRefetch();
+        else void queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
+      }, LISTINGS_REFETCH_DELAY_MS);
+    }
+
     const disconnect = connectLiveUpdates({
       apiBaseUrl,
       token: session?.token,
-      onTokenRejected: (token) => void auth.getState().expireToken(token),
+      onTokenRejected: (token) =>
+        auth
+          .getState()
+          .expireToken(token)
+          .catch(() => undefined),
       // The server replays nothing, so a new connection counts as a change.
       onMessage({ type }) {
         if (type === 'ready' || type === 'listingChanged') {
-          refetchTimer ??= setTimeout(() => {
-            refetchTimer = undefined;
-            void queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
-          }, LISTINGS_REFETCH_DELAY_MS);
+          scheduleListingsRefetch();
         } else if (session && (type === 'authenticated' || type === 'requestChanged')) {
           void queryClient.invalidateQueries({ queryKey: getRequestsKey(session.accountId) });
         } else if (type === 'planPublished') {

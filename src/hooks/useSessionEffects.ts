@@ -3,20 +3,27 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SignOutReason } from '../stores/authStore';
 import { useAppStore } from '../stores/storesContext';
 import { useAccountId } from './useAuth';
 import { getRequestsKey } from './useBuyerRequests';
 import { useShowToast } from './useShowToast';
 import { useSyncTriggers } from './useSyncTriggers';
 
-/** Cleans up after a session: revokes its token, drops its cached requests, reports its expiry. */
+const MESSAGE_KEYS = {
+  requested: 'auth.signOut.done',
+  deleted: 'auth.deletion.done',
+  expired: 'auth.sessionExpired',
+} as const;
+
+/** Cleans up after a session: revokes its token, drops its cached requests, reports its end. */
 export function useSessionEffects(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const accountId = useAccountId();
-  const hasExpired = useAppStore('auth', (state) => state.signOutReason === 'expired');
+  const signOutReason = useAppStore('auth', (state) => state.signOutReason);
 
   useSyncTriggers(useAppStore('auth', (state) => state.revokeTokens));
 
@@ -25,13 +32,14 @@ export function useSessionEffects(): void {
     [queryClient, accountId],
   );
 
-  const reportExpiry = useEffectEvent(() =>
+  const reportSignOut = useEffectEvent((reason: SignOutReason) => {
+    const action = { label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
     showToast({
-      message: t('auth.sessionExpired'),
-      action: { label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') },
-    }),
-  );
+      message: t(MESSAGE_KEYS[reason]),
+      action: reason === 'expired' ? action : undefined,
+    });
+  });
   useEffect(() => {
-    if (hasExpired) reportExpiry();
-  }, [hasExpired]);
+    if (signOutReason) reportSignOut(signOutReason);
+  }, [signOutReason]);
 }

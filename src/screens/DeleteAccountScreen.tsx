@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInButton } from '../components/auth/SignInButton';
@@ -11,7 +11,6 @@ import { Notice } from '../components/common/Notice';
 import { Screen, ScreenScroll } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StateMessage } from '../components/common/StateMessage';
-import { useShowToast } from '../hooks/useShowToast';
 import type { RootScreenProps } from '../navigation/routes';
 import { useAppStore } from '../stores/storesContext';
 
@@ -39,20 +38,23 @@ function Consequences() {
 /** The first step states the consequences. The second names the account and asks again. */
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const isDeleted = useAppStore('auth', (state) => state.signOutReason === 'deleted');
   const email = useAppStore('auth', (state) => state.session?.email);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: useAppStore('auth', (state) => state.deleteAccount),
-    onSuccess: () => showToast({ message: t('auth.deletion.done') }),
   });
+
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   function deleteAccount(): void {
     setIsConfirming(false);
-    deletion.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    deletion.mutate();
   }
 
-  const needsSignIn = email === undefined && !deletion.isPending && !deletion.isSuccess;
+  const needsSignIn = email === undefined && !isDeleted;
   return (
     <Screen surface="document">
       <ScreenHeader title={t('auth.deletion.title')} hasBackButton />

@@ -7,11 +7,11 @@ import { ApiFailureNotice } from '../components/common/ApiFailure';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
+import { DiscardGuard } from '../components/common/DiscardGuard';
 import { Screen, ScreenScroll } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ChoiceField } from '../components/requests/ChoiceField';
 import { NameField, PhoneField } from '../components/requests/ContactFields';
-import { DiscardGuard } from '../components/requests/DiscardGuard';
 import { RangeFields } from '../components/requests/RangeFields';
 import { PURPOSES, TIMINGS } from '../domain/requestForm';
 import { useAccountId } from '../hooks/useAuth';
@@ -87,7 +87,7 @@ export function RequestFormScreen({ navigation, route }: RootScreenProps<'Reques
             </AppText>
           )}
         </ScreenScroll>
-        <DiscardGuard isSent={isSuccess} />
+        <DiscardGuard isSaved={isSuccess} />
       </FormProvider>
     </Screen>
   );

@@ -137,3 +137,26 @@ test('stays signed in if the deletion does not reach the server', async () => {
   expect(auth.getState().session).toEqual(session);
   expect(wallet.forgetAccount).not.toHaveBeenCalled();
 });
+
+test('finishes a deletion whose response was lost when the token is next rejected', async () => {
+  const { auth, wallet, session } = await loadSignedInStore();
+  server.setReachable(false);
+  await expect(auth.getState().deleteAccount()).rejects.toThrow(ConnectionError);
+  server.setReachable(true);
+  await server.send('DELETE', '/account', undefined, session.token);
+
+  await auth.getState().deleteAccount();
+
+  expect(auth.getState().signOutReason).toBe('deleted');
+  expect(wallet.forgetAccount).toHaveBeenCalledTimes(1);
+});
+
+test('does not report a deletion that an expired token prevented', async () => {
+  const { auth, wallet } = await loadSignedInStore();
+  await server.setFaults({ status: 401 });
+
+  await expect(auth.getState().deleteAccount()).rejects.toMatchObject({ code: 'unauthorized' });
+
+  expect(auth.getState().signOutReason).toBe('expired');
+  expect(wallet.forgetAccount).not.toHaveBeenCalled();
+});

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Services } from '../platform/services';
 import { type CallApi, createCallApi } from '../services/api/client';
-import { hasErrorCode } from '../services/api/errors';
+import { ConnectionError, hasErrorCode } from '../services/api/errors';
 import {
   readStoredSession,
   serializeSession,
@@ -55,6 +55,8 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
   const { config, tokenStorage } = services;
   const writeMutex = new Mutex();
   const beforeSignOutTasks = new Set<() => Promise<unknown>>();
+  /** The token of a deletion whose response was lost or not stored. A 401 then means deleted. */
+  let unfinishedDeletionToken: string | undefined;
 
   const runBeforeSignOutTasks = () =>
     Promise.allSettled([...beforeSignOutTasks].map(async (task) => task()));
@@ -65,6 +67,7 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
 
     /** For a token that is already void: if the write fails, the next start receives a 401. */
     async function discardSession(signOutReason: SignOutReason): Promise<void> {
+      if (signOutReason === 'deleted') await wallet.getState().forgetAccount();
       set({ session: null, signOutReason });
       await writeChanges({}).catch(() => undefined);
     }
@@ -123,17 +126,23 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
       },
 
       async deleteAccount() {
+        const token = get().session?.token;
         await runBeforeSignOutTasks();
-        await get().callApi((client) => client.DELETE('/account'));
-        await writeMutex.runExclusive(async () => {
-          await discardSession('deleted');
-          await wallet.getState().forgetAccount();
-        });
+        try {
+          await get().callApi((client) => client.DELETE('/account'));
+        } catch (error) {
+          if (get().signOutReason === 'deleted') return;
+          if (error instanceof ConnectionError) unfinishedDeletionToken = token;
+          throw error;
+        }
+        unfinishedDeletionToken = token;
+        await writeMutex.runExclusive(() => discardSession('deleted'));
       },
 
       expireToken: (token) =>
         writeMutex.runExclusive(async () => {
-          if (get().session?.token === token) await discardSession('expired');
+          if (get().session?.token !== token) return;
+          await discardSession(token === unfinishedDeletionToken ? 'deleted' : 'expired');
         }),
 
       async revokeTokens() {

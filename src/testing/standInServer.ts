@@ -1,9 +1,17 @@
+import { notifyManager } from '@tanstack/react-query';
+
 import { createDevApi } from '../../dev/devApi';
 import { startServerProcess } from '../../dev/serverProcess';
 import { serializeSession } from '../services/storedSession';
 import { reachableHosts } from './network';
 import { TEST_CONFIG } from './services';
 import { createTestTokenStorage } from './tokenStorage';
+
+/** A response updates the app at any time, so tests wait for its effect instead of using `act`. */
+function allowUpdatesOutsideAct() {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  notifyManager.setNotifyFunction((notify) => notify());
+}
 
 /**
  * Runs the in-memory API for the tests of one file, and empties it before each test. Call it at
@@ -18,6 +26,7 @@ export function setUpStandInServer() {
     serverProcess = await startServerProcess('dev.stand_in', ['--port', '0']);
   });
   beforeEach(async () => {
+    allowUpdatesOutsideAct();
     reachableHosts.add(getHost());
     await devApi.send('POST', '/dev/reset');
   });

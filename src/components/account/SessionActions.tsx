@@ -16,7 +16,6 @@ function SignedInActions() {
   const [isConfirming, setIsConfirming] = useState(false);
   const signingOut = useMutation({
     mutationFn: useAppStore('auth', (state) => state.signOut),
-    onSuccess: () => showToast({ message: t('auth.signOut.done') }),
     onError() {
       setIsConfirming(false);
       showToast({ message: t('common.saveFailed') });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../common/Chip';
 import { ColorChip } from '../common/ColorChip';
@@ -29,6 +29,7 @@ export function FilterChip<Value extends string | undefined>(props: FilterChipPr
         isSelected={isSet}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
+        style={styles.chip}
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
@@ -51,3 +52,7 @@ export function FilterChip<Value extends string | undefined>(props: FilterChipPr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { paddingStart: 12, paddingEnd: 6, gap: 2 },
+});

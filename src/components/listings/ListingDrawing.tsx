@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PlanDrawing } from '../common/PlanDrawing';
 
-const PARCEL_FILL_RATIO = 0.45;
+const PARCEL_FILL_RATIO = 0.6;
 
 /** The scale of a neighbourhood's centre. A whole neighbourhood has too many shapes for a row. */
 const APPROXIMATE_METRES_PER_POINT = 4;
@@ -22,6 +22,7 @@ interface ListingDrawingProps {
   listing: Listing;
   width: number;
   height: number;
+  /** Without a label, the drawing is a row's decorative thumbnail. */
   label?: string;
 }
 
@@ -62,7 +63,7 @@ export function ListingDrawing(props: ListingDrawingProps) {
             numberOfLines={1}
             adjustsFontSizeToFit
           >
-            {t('listings.approximate')}
+            {t(label ? 'listings.approximateLocation' : 'listings.approximate')}
           </AppText>
         </View>
       )}

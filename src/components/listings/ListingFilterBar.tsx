@@ -16,8 +16,15 @@ interface ListingFilterBarProps {
 
 export function ListingFilterBar({ filters, onChange }: ListingFilterBarProps) {
   const { t } = useTranslation();
-  const { formatName } = useFormatters();
+  const { formatName, language } = useFormatters();
   const { neighbourhoods, zoningTypes } = usePlan();
+  const zoningOptions = zoningTypes
+    .map(({ id, names, legendColor }) => ({
+      value: id,
+      label: formatName(names),
+      color: legendColor,
+    }))
+    .sort((left, right) => left.label.localeCompare(right.label, language));
   return (
     <ScrollView
       horizontal
@@ -36,14 +43,7 @@ export function ListingFilterBar({ filters, onChange }: ListingFilterBarProps) {
       />
       <FilterChip
         title={t('listings.zoning')}
-        options={[
-          { value: undefined, label: t('listings.allZoningTypes') },
-          ...zoningTypes.map(({ id, names, legendColor }) => ({
-            value: id,
-            label: formatName(names),
-            color: legendColor,
-          })),
-        ]}
+        options={[{ value: undefined, label: t('listings.allZoningTypes') }, ...zoningOptions]}
         value={filters.zoningTypeId}
         onChange={(zoningTypeId) => onChange({ ...filters, zoningTypeId })}
       />

@@ -26,7 +26,7 @@ export function ChoiceField({ name, label, options, onFocus }: ChoiceFieldProps)
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, options.length % 2 === 0 && styles.pairedOption]}
           />
         ))}
       </View>
@@ -37,4 +37,5 @@ export function ChoiceField({ name, label, options, onFocus }: ChoiceFieldProps)
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   option: { flexGrow: 1 },
+  pairedOption: { flexBasis: '40%' },
 });

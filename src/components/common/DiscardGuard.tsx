@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before any navigation, Android's back and the iOS swipe included, drops an edited form. */
-export function DiscardGuard({ isSent }: { isSent: boolean }) {
+export function DiscardGuard({ isSaved }: { isSaved: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !isSent, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (
