@@ -14,21 +14,22 @@ import { PreviewHtmlView } from './htmlView';
 import { previewLayoutDirection } from './layoutDirection';
 import { previewLocation } from './location';
 import { PreviewMapView } from './mapView';
-import { previewNotifications } from './notifications';
+import { createPreviewNotifications } from './notifications';
 import { createPreviewPlanStorage } from './planStorage';
 import { PreviewSceneView } from './sceneView';
 import { previewTokenStorage } from './tokenStorage';
 
 const apiPort = Number(localStorage.getItem(API_PORT_STORAGE_KEY) ?? DEV_PORTS.api);
+const config = createDevConfig(location.hostname, apiPort);
 const billing = createFakeBilling();
 const services: Services = {
-  config: createDevConfig(location.hostname, apiPort),
+  config,
   billing,
   documents: previewDocuments,
   haptics: { trigger: () => undefined },
   layoutDirection: previewLayoutDirection,
   location: previewLocation,
-  notifications: previewNotifications,
+  notifications: createPreviewNotifications(config.apiBaseUrl),
   planStorage: createPreviewPlanStorage(),
   storeReview: { getStoreUrl: () => null, requestReview: () => Promise.resolve() },
   tokenStorage: previewTokenStorage,

@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { ParcelResult } from '../domain/parcelResult';
 import type { PlanPackage } from '../services/planPackage';
@@ -10,6 +15,29 @@ export function usePlan(): PlanPackage {
   const plan = useAppStore('plan', (state) => state.plan);
   if (!plan) throw new Error('usePlan was called while no plan package is open');
   return plan;
+}
+
+function createPlanQuery<Data>(
+  plan: PlanPackage,
+  key: unknown[],
+  read: (plan: PlanPackage) => Promise<Data>,
+) {
+  return queryOptions({
+    queryKey: ['plan', plan.meta.version, plan.meta.checksum, ...key],
+    queryFn: () => read(plan),
+    networkMode: 'always',
+    retry: false,
+    staleTime: Infinity,
+    structuralSharing: false,
+    gcTime: 60_000,
+  });
+}
+
+/** Fetch this before opening Result, so that its first frame has the data. */
+export function createParcelResultQuery(plan: PlanPackage, oldParcelId: string) {
+  return createPlanQuery(plan, ['parcelResult', oldParcelId], () =>
+    findParcelResult(plan, oldParcelId),
+  );
 }
 
 interface PlanQueryOptions {
@@ -24,23 +52,16 @@ export function usePlanQuery<Data>(
   read: (plan: PlanPackage) => Promise<Data>,
   { enabled, keepsPreviousData }: PlanQueryOptions = {},
 ): UseQueryResult<Data> {
-  const plan = usePlan();
   return useQuery({
-    queryKey: ['plan', plan.meta.version, plan.meta.checksum, ...key],
-    queryFn: () => read(plan),
+    ...createPlanQuery(usePlan(), key, read),
     enabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    networkMode: 'always',
-    retry: false,
-    staleTime: Infinity,
-    structuralSharing: false,
-    gcTime: 60_000,
   });
 }
 
 /** `data` is null if the plan does not contain the parcel. */
 export function useParcelResult(oldParcelId: string): UseQueryResult<ParcelResult | null> {
-  return usePlanQuery(['parcelResult', oldParcelId], (plan) => findParcelResult(plan, oldParcelId));
+  return useQuery(createParcelResultQuery(usePlan(), oldParcelId));
 }
 
 export function useParcelResults(oldParcelIds: string[]): UseQueryResult<ParcelResult[]> {

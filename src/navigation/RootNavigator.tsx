@@ -36,6 +36,9 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: surfaces.chrome.background },
 };
 
+/** The full-screen back swipe of iOS would take the drags that move a map or the 3D view. */
+const DRAGGABLE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { layoutDirection } = useServices();
   const { settings } = useStores();
@@ -56,9 +59,13 @@ export function RootNavigator() {
           <Stack.Screen name="Result" component={ResultScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="Purchase" component={PurchaseScreen} />
-          <Stack.Screen name="Map" component={MapScreen} />
-          <Stack.Screen name="PickFromMap" component={PickFromMapScreen} />
-          <Stack.Screen name="Scene" component={SceneScreen} />
+          <Stack.Screen name="Map" component={MapScreen} options={DRAGGABLE_OPTIONS} />
+          <Stack.Screen
+            name="PickFromMap"
+            component={PickFromMapScreen}
+            options={DRAGGABLE_OPTIONS}
+          />
+          <Stack.Screen name="Scene" component={SceneScreen} options={DRAGGABLE_OPTIONS} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ShareCard" component={ShareCardScreen} />
           <Stack.Screen name="ReportAuthor" component={ReportAuthorScreen} />

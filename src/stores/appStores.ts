@@ -21,7 +21,7 @@ export function createAppStores(services: Services) {
     wallet,
     auth,
     follows,
-    planUpdate: createPlanUpdateStore({ services, plan, auth, follows }),
+    planUpdate: createPlanUpdateStore({ services, plan, follows }),
     reportAuthor: createReportAuthorStore(),
     queryForm: createQueryFormStore(),
     toast: createToastStore(),
