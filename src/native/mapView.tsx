@@ -14,7 +14,6 @@ import { type Bounds, getBoundsCenter } from '../domain/geometry';
 import type { MapLine, MapPolygon } from '../domain/map/drawing';
 import { toLatLng } from '../domain/map/viewport';
 import type { MapMarker, MapViewProps } from '../platform/mapView';
-import { mapColors } from '../theme/mapColors';
 
 const MIN_ZOOM_LEVEL = 8;
 const MAX_ZOOM_LEVEL = 21;
@@ -128,7 +127,6 @@ export function NativeMapView({ ref, ...props }: MapViewProps) {
       paddingAdjustmentBehavior="never"
       minZoomLevel={MIN_ZOOM_LEVEL}
       maxZoomLevel={MAX_ZOOM_LEVEL}
-      loadingBackgroundColor={mapColors.ground}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

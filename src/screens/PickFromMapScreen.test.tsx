@@ -10,7 +10,7 @@ import { pressButton, renderApp } from '../testing/renderApp';
 import { seedWallet, WALLETS } from '../testing/wallet';
 import { mapColors } from '../theme/mapColors';
 
-const TAP_HINT = 'Tap a parcel to look it up';
+const TAP_HINT = 'Tap a parcel';
 const RESULT_HEADING = 'PLANNED ON THE OLD GROUND';
 const EMPTY_POSITION = [28.9, 41.4];
 

@@ -1,7 +1,7 @@
 import { colors, remainderColors } from './colors';
 
 export const mapColors = {
-  /** Shown until the satellite tiles arrive. */
+  /** Shown while the map is not mounted. */
   ground: '#2c3626',
   road: remainderColors.road,
   water: `${colors.water}E6`,

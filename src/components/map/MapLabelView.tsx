@@ -1,6 +1,11 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { isCompactLabel, type MapLabel, type MapLabelKind } from '../../domain/map/labels';
+import {
+  isCompactLabel,
+  LABEL_CLEARANCE,
+  type MapLabel,
+  type MapLabelKind,
+} from '../../domain/map/labels';
 import { colors } from '../../theme/colors';
 import { mapColors } from '../../theme/mapColors';
 import { radii, spacing } from '../../theme/metrics';
@@ -39,7 +44,10 @@ export function MapLabelView({ label }: { label: MapLabel }) {
           color={kind === 'bridge' ? colors.outlineCasing : undefined}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={isCompactLabel(label) && styles.compactText}
+          style={[
+            isCompactLabel(label) && styles.compactText,
+            kind === 'planArea' && styles.turkishText,
+          ]}
         >
           {text}
         </AppText>
@@ -51,19 +59,21 @@ export function MapLabelView({ label }: { label: MapLabel }) {
 
 const styles = StyleSheet.create({
   // Keeps a label off the outline that it names.
-  clearance: { paddingVertical: 7 },
+  clearance: { paddingVertical: LABEL_CLEARANCE },
   label: {
     paddingHorizontal: spacing.tiny,
     borderRadius: radii.tag,
     backgroundColor: mapColors.faintLabelBackground,
   },
+  // A plan area's name, such as "1. Etap", is not translated.
+  turkishText: { writingDirection: 'ltr' },
   compactText: { fontSize: 11 },
   stem: {
     position: 'absolute',
     bottom: 0,
     alignSelf: 'center',
     width: 3,
-    height: 7,
+    height: LABEL_CLEARANCE,
     backgroundColor: mapColors.labelBackground,
   },
 });

@@ -16,6 +16,9 @@ import { createBridgeLabels, createNeighbourhoodLabels, createParcelLabels } fro
 import { MapTool, MapToolbar, useToolbarClearance } from './MapToolbar';
 import { PlanMap } from './PlanMap';
 
+/** Farther than this, in metres per point, the neighbourhoods' names would hide the zoning. */
+const MAX_NEIGHBOURHOOD_SCALE = 25;
+
 /** The Map screen once its parcel is read: header, map, toolbar and sheets. */
 export function ZoningMap({ title, result }: { title: string; result: ParcelResult }) {
   const formatters = useFormatters();
@@ -32,8 +35,11 @@ export function ZoningMap({ title, result }: { title: string; result: ParcelResu
   const labels: MapLabel[] = [
     ...createParcelLabels(formatters, result),
     ...createBridgeLabels(formatters, viewQuery.data?.bridges ?? []),
-    ...createNeighbourhoodLabels(formatters, neighbourhoods, camera.viewport.metresPerPoint),
   ];
+  const { metresPerPoint } = camera.viewport;
+  if (metresPerPoint <= MAX_NEIGHBOURHOOD_SCALE) {
+    labels.push(...createNeighbourhoodLabels(formatters, neighbourhoods, metresPerPoint));
+  }
   if (tappedZoning) {
     const { position, zoningType } = tappedZoning;
     const text = formatName(zoningType.names);

@@ -6,9 +6,8 @@ import type { Bridge, Neighbourhood } from '../../domain/plan';
 import type { Formatters } from '../../i18n/formatters';
 import type { CadastreView } from '../../services/mapCadastreView';
 
-/** Neighbourhoods are named between these scales, in metres per point. */
+/** Closer than this, in metres per point, a neighbourhood is larger than the view. */
 const MIN_NEIGHBOURHOOD_SCALE = 5;
-const MAX_NEIGHBOURHOOD_SCALE = 80;
 
 function placeBeside(bounds: Bounds, isAbove: boolean): Pick<MapLabel, 'position' | 'placement'> {
   const [longitude] = getBoundsCenter(bounds);
@@ -55,8 +54,7 @@ export function createNeighbourhoodLabels(
   neighbourhoods: Neighbourhood[],
   metresPerPoint: number,
 ): MapLabel[] {
-  if (metresPerPoint < MIN_NEIGHBOURHOOD_SCALE || metresPerPoint > MAX_NEIGHBOURHOOD_SCALE)
-    return [];
+  if (metresPerPoint < MIN_NEIGHBOURHOOD_SCALE) return [];
   return neighbourhoods.map(({ names, labelPosition }) => ({
     kind: 'neighbourhood',
     text: formatName(names),

@@ -24,9 +24,12 @@ export const MAX_LABEL_COUNT = 80;
 /** The fraction of a label's height that lies above its position. */
 export const LABEL_ANCHORS = { above: 1, center: 0.5, below: 0 } as const;
 
+/** The gap, in points, between a position and a label above or below it. */
+export const LABEL_CLEARANCE = 7;
+
 // Text cannot be measured before it is rendered, so these are estimates, in points.
 const COMPACT_METRICS = { characterWidth: 6.5, padding: 8, height: 18 };
-const PROMINENT_METRICS = { characterWidth: 7, padding: 24, height: 30 };
+const PROMINENT_METRICS = { characterWidth: 7, padding: 20, height: 28 };
 
 export function isCompactLabel({ kind }: MapLabel): boolean {
   return kind === 'parcelNumber' || kind === 'neighbourhood' || kind === 'bridge';
@@ -42,7 +45,8 @@ export function selectLabels(labels: MapLabel[], { bounds, metresPerPoint }: Vie
       : PROMINENT_METRICS;
     const [eastM, northM] = toMetric(label.position);
     const x = eastM / metresPerPoint;
-    const y = northM / metresPerPoint + (LABEL_ANCHORS[label.placement] - 0.5) * height;
+    const offsetY = (LABEL_ANCHORS[label.placement] - 0.5) * (height + 2 * LABEL_CLEARANCE);
+    const y = northM / metresPerPoint + offsetY;
     const width = label.text.length * characterWidth + padding;
     const hasCollision = boxes.some(
       (box) =>
