@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createFollow, type Follow, updateChange } from '../domain/follows/follow';
 import {
   addFollows,
-  discardFollows,
+  discardAccount,
   EMPTY_FOLLOW_LIST,
   findFollow,
   type FollowList,
@@ -63,22 +63,24 @@ export function createFollowsStore(
         set({ list });
       });
 
-    /** Changes the owner even if the write fails: another account's follows must not show. */
-    async function assignOwner(list: FollowList, accountId: string | null): Promise<void> {
-      const ownedList = switchAccount(list, accountId);
-      set({ list: ownedList });
-      if (ownedList.accountId === list.accountId) return;
-      await storedFollows.write(ownedList).catch(() => undefined);
+    /** Takes effect even if the write fails: another account's follows must not show. */
+    function changeOwner(transform: (list: FollowList) => FollowList): void {
+      void storageMutex.runExclusive(async () => {
+        if (!get().isLoaded) return;
+        set({ list: transform(get().list) });
+        await storedFollows.write(get().list).catch(() => undefined);
+      });
     }
 
     // The list has the wallet's owner, which a 401 keeps and a sign-out or a deletion ends.
     wallet.subscribe(({ wallet: { accountId } }, previous) => {
       if (accountId === previous.wallet.accountId) return;
-      const isDeleted = accountId === null && auth.getState().signOutReason === 'deleted';
-      void storageMutex.runExclusive(async () => {
-        const { list, isLoaded } = get();
-        if (isLoaded) await assignOwner(isDeleted ? discardFollows(list) : list, accountId);
-      });
+      changeOwner((list) => switchAccount(list, accountId));
+    });
+
+    auth.subscribe(({ signOutReason }, { session: endedSession }) => {
+      if (signOutReason !== 'deleted' || !endedSession) return;
+      changeOwner((list) => discardAccount(list, endedSession.accountId));
     });
 
     async function refreshPermission(): Promise<void> {
@@ -110,9 +112,10 @@ export function createFollowsStore(
       load: () =>
         storageMutex.runExclusive(async () => {
           if (get().isLoaded) return;
-          const list = (await storedFollows.read()) ?? EMPTY_FOLLOW_LIST;
-          await assignOwner(list, wallet.getState().wallet.accountId);
-          set({ isLoaded: true });
+          const storedList = (await storedFollows.read()) ?? EMPTY_FOLLOW_LIST;
+          // The owners differ after a kill during sign-in or sign-out.
+          const list = switchAccount(storedList, wallet.getState().wallet.accountId);
+          set({ list, isLoaded: true });
         }),
 
       async followParcel(oldParcelId) {

@@ -65,15 +65,10 @@ export function updateFollow(
   return { ...list, follows };
 }
 
-/** For a deleted account, whose unsynced edits must not wait for a next sign-in. */
-export function discardFollows(list: FollowList): FollowList {
-  return { ...list, follows: [], removedIds: [] };
-}
-
 function releaseAccount(list: FollowList): FollowList {
   const { accountId, removedIds } = list;
   if (accountId === null) return list;
-  if (!hasUnsyncedEdits(list)) return { ...discardFollows(list), accountId: null };
+  if (!hasUnsyncedEdits(list)) return { ...EMPTY_FOLLOW_LIST, suspendedEdits: list.suspendedEdits };
   const follows = list.follows.filter((follow) => follow.syncedVersion === null);
   const suspendedEdits = { ...list.suspendedEdits, [accountId]: { follows, removedIds } };
   return { ...EMPTY_FOLLOW_LIST, suspendedEdits };
@@ -87,4 +82,12 @@ export function switchAccount(list: FollowList, accountId: string | null): Follo
   const { [accountId]: edits, ...suspendedEdits } = deviceList.suspendedEdits;
   const accountList = { ...EMPTY_FOLLOW_LIST, ...edits, accountId, suspendedEdits };
   return addFollows(accountList, deviceList.follows);
+}
+
+/** Removes every trace of a deleted account, whose unsynced edits have no sign-in to wait for. */
+export function discardAccount(list: FollowList, accountId: string): FollowList {
+  const releasedList = list.accountId === accountId ? releaseAccount(list) : list;
+  const suspendedEdits = { ...releasedList.suspendedEdits };
+  delete suspendedEdits[accountId];
+  return { ...releasedList, suspendedEdits };
 }
