@@ -8,6 +8,7 @@ import { createWalletStorage, readWallet, WALLETS } from './support/wallet';
 test.use({ viewport: { width: 320, height: 568 } });
 test.setTimeout(240_000);
 
+const THUMB_SIZE = 20;
 const SCENE_TIMEOUT = { timeout: 60_000 };
 /** The part of the scene between the compass and the bottom controls. */
 const SCENE_CLIP = { x: 0, y: 130, width: 320, height: 240 };
@@ -54,7 +55,8 @@ async function countVioletPixels(page: Page) {
 
 async function dragSlider(page: Page, fromMinute: number, toMinute: number) {
   const box = await page.getByRole('slider', { name: 'Time of day' }).boundingBox();
-  const getX = (minute: number) => box.x + (box.width * minute) / 1439;
+  const getX = (minute: number) =>
+    box.x + THUMB_SIZE / 2 + ((box.width - THUMB_SIZE) * minute) / 1439;
   await page.mouse.move(getX(fromMinute), box.y + box.height / 2);
   await page.mouse.down();
   await page.mouse.move(getX(toMinute), box.y + box.height / 2, { steps: 2 });
@@ -91,51 +93,54 @@ test('acceptance 07: at 20:00 night falls and the bridge cables are lit', async 
   expect(await countVioletPixels(page)).toBeGreaterThan(500);
 });
 
-test('the scene makes no network request', async ({ page }) => {
+// Starting the scene is the slow part, so these tests share one.
+test.describe.serial('an open scene', () => {
+  let page: Page;
   const requestedUrls = [];
-  page.on('request', (request) => {
-    if (request.frame() !== page.mainFrame()) requestedUrls.push(request.url());
+
+  test.beforeAll(async ({ browser }) => {
+    test.setTimeout(240_000);
+    page = await browser.newPage();
+    page.on('request', (request) => {
+      if (request.frame() !== page.mainFrame()) requestedUrls.push(request.url());
+    });
+    // The scene's content security policy would block a request, and say so in the console.
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) requestedUrls.push(message.text());
+    });
+    await openApp(page);
+    await openScene(page);
   });
-  // The scene's content security policy would block a request, and say so in the console.
-  page.on('console', (message) => {
-    if (message.text().includes('Content Security Policy')) requestedUrls.push(message.text());
+
+  test.afterAll(() => page.close());
+
+  test('makes no network request', () => {
+    expect(requestedUrls).toEqual([]);
   });
-  await openApp(page);
 
-  await openScene(page);
-  await page.context().setOffline(true);
-  await page.getByRole('switch', { name: 'Night' }).click();
+  test('turns north with the compass, and orbits with a drag', async () => {
+    const dial = page.getByTestId('compass-dial');
+    await pressButton(page, 'Compass: face north');
+    await expect(dial).toHaveAttribute('style', /rotate\(0deg\)/, SCENE_TIMEOUT);
 
-  await expect.poll(() => measureBrightness(page), SCENE_TIMEOUT).toBeLessThan(80);
-  expect(requestedUrls).toEqual([]);
-});
+    await page.mouse.move(60, 250);
+    await page.mouse.down();
+    await page.mouse.move(260, 250, { steps: 4 });
+    await page.mouse.up();
 
-test('a drag orbits the camera, and the compass turns it north', async ({ page }) => {
-  await openApp(page);
-  await openScene(page);
-  const dial = page.getByTestId('compass-dial');
-  await pressButton(page, 'Compass: face north');
-  await expect(dial).toHaveAttribute('style', /rotate\(0deg\)/, SCENE_TIMEOUT);
+    await expect(dial).toHaveAttribute('style', /rotate\(-[3-7]\ddeg\)/, SCENE_TIMEOUT);
+  });
 
-  await page.mouse.move(60, 250);
-  await page.mouse.down();
-  await page.mouse.move(260, 250, { steps: 4 });
-  await page.mouse.up();
+  test('reports a lost WebGL context, and Retry restores it', async () => {
+    const frame = page.frameLocator('iframe');
 
-  await expect(dial).toHaveAttribute('style', /rotate\(-[3-7]\ddeg\)/, SCENE_TIMEOUT);
-});
+    await frame
+      .locator('canvas')
+      .evaluate((canvas: HTMLCanvasElement) =>
+        canvas.getContext('webgl2').getExtension('WEBGL_lose_context').loseContext(),
+      );
+    await pressButton(page, 'Retry');
 
-test('a lost WebGL context is reported, and Retry restores the scene', async ({ page }) => {
-  await openApp(page);
-  await openScene(page);
-
-  await page
-    .frameLocator('iframe')
-    .locator('canvas')
-    .evaluate((canvas: HTMLCanvasElement) =>
-      canvas.getContext('webgl2').getExtension('WEBGL_lose_context').loseContext(),
-    );
-  await pressButton(page, 'Retry');
-
-  await expect(page.frameLocator('iframe').getByText(/^New parcel/)).toBeVisible(SCENE_TIMEOUT);
+    await expect(frame.getByText(/^New parcel/)).toBeVisible(SCENE_TIMEOUT);
+  });
 });

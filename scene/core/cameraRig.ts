@@ -55,7 +55,7 @@ export class CameraRig {
     if (!this.flight) return 0;
     const lengthM = this.flight.from.target.distanceTo(this.flight.to.target);
     const lengthRatio = MathUtils.smoothstep(lengthM, 300, LONG_FLIGHT_DISTANCE_M);
-    return lengthRatio * Math.sin(Math.PI * this.flight.progress) ** 2;
+    return lengthRatio * Math.sin(Math.PI * this.flight.progress) ** 12;
   }
 
   get headingDegrees(): number {
@@ -100,7 +100,9 @@ export class CameraRig {
   }
 
   move({ orbitX, orbitY, panX, panY, zoom }: CameraMove): void {
-    if (this.flightProgress < 1) return;
+    // A gesture takes over from a flight that only turns or descends, but not from one that travels.
+    if (this.flight && this.flight.from.target.distanceTo(this.flight.to.target) > 1) return;
+    this.flight = null;
     const { pose } = this;
     const metresPerPoint = pose.distanceM / innerHeight;
     const pan = new Vector3(-panX, 0, -panY / Math.max(0.4, Math.sin(pose.pitchRadians)));

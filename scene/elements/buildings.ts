@@ -1,6 +1,6 @@
 import type { ZoningCategory } from '../../src/domain/plan';
 import { getSegmentLength, type Rectangle } from '../../src/domain/scene/rectangle';
-import type { Finish, MeshBuilder } from '../core/meshBuilder';
+import { createRectangleRing, type Finish, type MeshBuilder } from '../core/meshBuilder';
 import { getDistanceFromCenter, type Point, spreadEvenly } from '../core/path';
 import { Random } from '../core/random';
 import type { Scenery } from '../core/scenery';
@@ -16,7 +16,7 @@ interface Style {
   hasShops?: boolean;
 }
 
-const { apartments, curtainWall, ribbonWindows, cladding, shopfront } = SolidPattern;
+const { apartments, curtainWall, ribbonWindows, shopfront } = SolidPattern;
 const RENDER_COLORS = [
   '#efe7d8',
   '#e9d9bd',
@@ -29,6 +29,7 @@ const RENDER_COLORS = [
 ];
 const STONE_COLORS = ['#e6e3dc', '#c9c6bf', '#d9cdb8', '#8d949b', '#f0efec'];
 const TILE_COLORS = ['#9c5236', '#a9633f', '#8a4631', '#9a5e48', '#a8704f', '#55585e'];
+const METAL_COLORS = ['#c4c8cb', '#a3abb2', '#7c91a3', '#c2bcab', '#858b8e'];
 const FLAT_ROOF_COLORS = ['#8f8d88', '#747678', '#a39d91'];
 
 const OFFICES: Style = {
@@ -47,11 +48,6 @@ const STYLES: Partial<Record<ZoningCategory, Style>> = {
   },
   commercial: OFFICES,
   tourism: { ...OFFICES, patterns: [curtainWall, apartments, ribbonWindows] },
-  industrial: {
-    wallColors: ['#d5d9dc', '#aeb8c0', '#7f98ad', '#e3e0d6'],
-    patterns: [cladding],
-    hipRoofProbability: 0,
-  },
 };
 const DEFAULT_STYLE: Style = {
   wallColors: STONE_COLORS,
@@ -102,6 +98,29 @@ function addBalconies(
       }
     }
   }
+}
+
+function addWarehouse(scenery: Scenery, builder: MeshBuilder, building: BuildingLayout): void {
+  const { ring, heightM, rowId } = building;
+  const random = new Random(rowId * 7919);
+  const roof = { color: random.pickItem(METAL_COLORS), pattern: SolidPattern.skylights };
+  builder.addWalls(ring, 0, heightM, {
+    color: random.pickItem(METAL_COLORS),
+    pattern: SolidPattern.warehouse,
+    parameter: rowId % 251,
+    cellSizeM: [7, heightM],
+  });
+  const footprint = findRectangle(building);
+  if (!footprint) return builder.addArea([ring], heightM, roof);
+  addTerrace(scenery, footprint, 5);
+  // In the building's frame, so that the skylights run parallel to its walls.
+  scenery.addInFrame(footprint, () =>
+    builder.addArea(
+      [createRectangleRing([0, 0], footprint.lengthM, footprint.widthM)],
+      heightM,
+      roof,
+    ),
+  );
 }
 
 function addBuilding(scenery: Scenery, builder: MeshBuilder, building: BuildingLayout): void {
@@ -161,6 +180,8 @@ export function addBuildings(scenery: Scenery, { buildings, canal }: SiteLayout)
   const { solids, reflectedSolids } = scenery.builders;
   for (const building of buildings) {
     const isReflected = canal && canal.getDistanceToShore(building.center) < REFLECTION_REACH_M;
-    addBuilding(scenery, isReflected ? reflectedSolids : solids, building);
+    const addModel =
+      building.parcel?.zoningType?.category === 'industrial' ? addWarehouse : addBuilding;
+    addModel(scenery, isReflected ? reflectedSolids : solids, building);
   }
 }

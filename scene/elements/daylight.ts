@@ -54,9 +54,9 @@ const KEYFRAMES: Keyframe[] = [
   {
     altitudeDegrees: 9,
     lightColor: [3.6, 2.0, 0.8],
-    ambientColor: [0.46, 0.48, 0.6],
-    zenithColor: [0.1, 0.23, 0.56],
-    horizonColor: [0.72, 0.56, 0.5],
+    ambientColor: [0.46, 0.5, 0.6],
+    zenithColor: [0.09, 0.27, 0.66],
+    horizonColor: [0.8, 0.62, 0.5],
     sunGlowColor: [1.1, 0.5, 0.08],
   },
   {

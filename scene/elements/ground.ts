@@ -15,11 +15,7 @@ const BORDER_RADIUS_M = 650;
 const BORDER_WIDTH_M = 1.8;
 /** Pavement runs under the parcels by this much, to fill the blocks' rounded corners. */
 const PAVEMENT_OVERLAP_M = 4;
-const PAVED_CATEGORIES: (ZoningCategory | undefined)[] = [
-  'commercial',
-  'industrial',
-  'infrastructure',
-];
+const PAVED_CATEGORIES: (ZoningCategory | undefined)[] = ['commercial', 'infrastructure'];
 
 export function addTerrain({ builders }: Scenery): void {
   const finish = { color: 'white', pattern: GroundPattern.countryside };

@@ -68,7 +68,7 @@ export function addRoofEquipment(
     builder.addBox([side * x, heightM, 0.32 * widthM], [2, 1.2, 1.5], AIR_HANDLER);
   }
   const centerX = -side * 0.18 * lengthM;
-  if (random.getBoolean(0.3)) {
+  if (random.getBoolean(0.22)) {
     builder.addBox([centerX, heightM, 0], [0.42 * lengthM, 0.4, 0.7 * widthM], wall, {
       color: '#566f35',
       pattern: SolidPattern.foliage,

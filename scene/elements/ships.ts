@@ -1,5 +1,6 @@
+import { SITE_RADIUS_M } from '../../src/domain/scene/site';
 import { createLoopingVehicle, Fleet, type Vehicle } from '../core/fleet';
-import { spreadEvenly } from '../core/path';
+import { getDistanceFromCenter, spreadEvenly } from '../core/path';
 import { Random } from '../core/random';
 import type { SiteLayout } from '../layout/siteLayout';
 import { findNearestDistance } from '../layout/waterwayLayout';
@@ -35,6 +36,7 @@ export function createShips({ canal }: SiteLayout): Fleet[] {
   if (!canal?.fairway) return [];
   const { fairway } = canal;
   const nearestM = findNearestDistance(fairway);
+  if (getDistanceFromCenter(fairway.getPoint(nearestM)) > SITE_RADIUS_M) return [];
   const halfWidthM = canal.getDistanceToShore(fairway.getPoint(nearestM));
   const forward = fairway.slice(
     Math.max(0, nearestM - ROUTE_REACH_M),

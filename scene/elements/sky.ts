@@ -45,8 +45,8 @@ const skyMaterial = createMaterial({
       vec2 bearing = normalize(direction.xz);
       for (int range = 0; range < 2; range++) {
         float relief = textureLod(noiseMap, bearing * 0.55 + 0.37 * float(range), 0.0).b;
-        float ridge = (0.13 - 0.05 * float(range)) * (0.06 + pow3(relief));
-        vec3 hill = haze * mix(vec3(1.0), vec3(0.66, 0.72, 0.8), (0.6 + 0.4 * float(range)) * smoothstep(0.0, 0.03, direction.y));
+        float ridge = (0.06 - 0.025 * float(range)) * (0.12 + pow2(relief));
+        vec3 hill = haze * mix(vec3(1.0), vec3(0.66, 0.72, 0.8), (0.6 + 0.4 * float(range)) * smoothstep(0.0, 0.026, direction.y));
         color = mix(color, hill, smoothstep(0.001, -0.001, direction.y - ridge));
       }
       gl_FragColor = vec4(toDisplayColor(direction.y < 0.0 ? haze : mix(color, haze, flightHaze)), 1.0);

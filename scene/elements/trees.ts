@@ -33,7 +33,7 @@ const AREA_PER_TREE_M2: Partial<Record<ZoningCategory, number>> = {
   mixed: 170,
   tourism: 130,
   agricultural: 2500,
-  industrial: 2500,
+  industrial: 700,
   water: Infinity,
 };
 const DEFAULT_AREA_PER_TREE_M2 = 260;

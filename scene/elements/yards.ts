@@ -6,7 +6,7 @@ import type { SiteLayout } from '../layout/siteLayout';
 import { GroundPattern } from '../materials/ground';
 import { SolidPattern } from '../materials/solid';
 
-const YARD_RADIUS_M = 600;
+const YARD_RADIUS_M = 900;
 const HEDGE_RADIUS_M = 300;
 const HEDGE = { color: '#3c5f28', pattern: SolidPattern.foliage };
 const TERRACE = { color: '#b9b1a2', pattern: GroundPattern.tiles };

@@ -18,6 +18,7 @@ import {
   SITE_RADIUS_M,
   type SiteBuilding,
   type SiteFacility,
+  type SiteParcel,
   type SiteRoad,
 } from '../../src/domain/scene/site';
 import { getDistanceFromCenter, Path, type Point } from '../core/path';
@@ -94,7 +95,7 @@ export function findPlot(rings: Point[][]): Rectangle | null {
 
 function createParcels(site: SceneSite, toPoint: ToPoint): ParcelLayout[] {
   const zoningTypes = new Map(site.zoningTypes.map((type) => [type.id, type]));
-  return site.parcels.map(({ rowId, zoningTypeId, geometry }) => {
+  return (JSON.parse(site.parcelsJson) as SiteParcel[]).map(({ rowId, zoningTypeId, geometry }) => {
     const polygons = parsePolygons(geometry, toPoint);
     const distanceM = polygons
       .flat(2)
@@ -163,7 +164,7 @@ export function createSiteLayout(site: SceneSite): SiteLayout {
       createFacility(facility, toPoint(facility.position), parcelsById.get(facility.parcelRowId)),
     );
   const takenRowIds = [subject, ...facilities].map(({ parcelRowId }) => parcelRowId);
-  const buildings = site.buildings
+  const buildings = (JSON.parse(site.buildingsJson) as SiteBuilding[])
     .filter(({ parcelRowId }) => parcelRowId === null || !takenRowIds.includes(parcelRowId))
     .map((building) => createBuilding(building, toPoint, parcelsById.get(building.parcelRowId)))
     .filter(({ center }) => isInSite(center));

@@ -8,6 +8,7 @@ import type { Frame } from '../core/scenery';
 
 /** Beyond this distance the haze hides the water and what stands by it. */
 const VISIBLE_RADIUS_M = 5000;
+const BRIDGE_RADIUS_M = 3000;
 const TOWER_SETBACK_M = 14;
 
 export interface CanalLayout {
@@ -92,7 +93,7 @@ export function createBridgeLayouts(
 ): BridgeLayout[] {
   return waterway.bridges
     .map((bridge) => createBridgeLayout(bridge, toPoint, canal))
-    .filter((bridge) => getDistanceFromCenter(bridge.center) < VISIBLE_RADIUS_M);
+    .filter((bridge) => getDistanceFromCenter(bridge.center) < BRIDGE_RADIUS_M);
 }
 
 /** Returns the distance along `path` of its point nearest to the site's centre. */

@@ -32,7 +32,7 @@ export const glowMaterial = createMaterial({
       float halo = 0.6 * pow3(saturate(1.0 - radius));
       float core = exp(-pow2(radius * 5.0));
       vec3 color = sqrt(vColor) * (halo + core) + 0.5 * core;
-      gl_FragColor = vec4(saturate(color) * vSurface.w * night * (1.0 - 0.8 * getHaze(vPosition)), 0.0);
+      gl_FragColor = vec4(saturate(color) * vSurface.w * night * (1.0 - 0.95 * getHaze(vPosition)), 0.0);
     }
   `,
 });

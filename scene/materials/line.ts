@@ -39,8 +39,8 @@ const fragmentShader = /* glsl */ `
     float core = exp(-pow2(vSurface.y * 4.0));
     float halo = 0.3 * pow2(1.0 - abs(vSurface.y));
     float pulse = 0.8 + 0.2 * sin(vPosition.y * 0.05 - time * 1.1);
-    vec3 light = (sqrt(vColor) * (core + halo) + 0.14 * core) * pulse * (1.0 - 0.8 * getHaze(vPosition));
-    gl_FragColor = mix(steel, vec4(light, 0.7 * (core + halo)), night);
+    vec3 light = (sqrt(vColor) * (core + halo) + 0.14 * core) * pulse * (1.0 - getHaze(vPosition));
+    gl_FragColor = mix(steel, vec4(light, 0.7 * (core + halo) * (1.0 - getHaze(vPosition))), night);
   }
 `;
 

@@ -9,7 +9,8 @@ export const SolidPattern = {
   flatRoof: 3,
   /** Glows at night, in proportion to the parameter. */
   floodlit: 4,
-  cladding: 5,
+  /** A ribbed metal roof with rows of skylights. */
+  skylights: 5,
   foliage: 6,
   /** This pattern and the later ones have windows. */
   apartments: 7,
@@ -21,6 +22,8 @@ export const SolidPattern = {
   /** The blue curtain wall of the building mass. */
   highlighted: 12,
   cabinWindows: 13,
+  /** Ribbed cladding, with loading doors below and a row of windows above. */
+  warehouse: 14,
 } as const;
 
 export const solidMaterial = createMaterial({
@@ -50,6 +53,13 @@ export const solidMaterial = createMaterial({
       }
       if (pattern == RIBBON_WINDOWS) return getPanel(footprint, vec2(0.04, 0.96), vec2(0.32, 0.8));
       if (pattern == CABIN_WINDOWS) return getPanel(footprint, vec2(0.16, 0.84), vec2(0.3, 0.76));
+      if (pattern == WAREHOUSE) {
+        albedo *= 1.0 - 0.2 * getStripe(cell.x * 6.0, footprint.x * 6.0, 0.0, 0.3);
+        vec3 livery = 0.22 + 0.2 * cos(PI2 * (getHash(vec2(seed, 2.0)) + vec3(0.0, 0.15, 0.3)));
+        albedo = mix(albedo, livery, getStripe(cell.y, footprint.y, 0.86, 1.0));
+        albedo = mix(albedo, 0.6 * livery, getPanel(footprint, vec2(0.22, 0.78), vec2(0.0, 0.4)));
+        return getPanel(footprint, vec2(0.1, 0.9), vec2(0.66, 0.75));
+      }
       if (pattern == SHOPFRONT) {
         vec3 sign = 0.3 + 0.26 * cos(PI2 * (getHash(vec2(floor(cell.x / 2.0), seed)) + vec3(0.0, 0.2, 0.4)));
         albedo = mix(albedo, sign, getPanel(footprint, vec2(0.06, 0.94), vec2(0.74, 0.92)));
@@ -86,14 +96,17 @@ export const solidMaterial = createMaterial({
       vec3 albedo = vColor * (0.88 + 0.24 * getNoise(vPosition.xz + vPosition.y, 47.0));
       float grain = getNoise(vPosition.xz, 9.0);
       float glass = 0.0;
+      float skylight = 0.0;
       if (pattern == ROOF_TILES) {
         albedo *= (0.7 + 0.6 * grain) * (1.0 - 0.3 * getStripe(vSurface.y * 2.0, footprint.y * 2.0, 0.0, 0.3));
       } else if (pattern == FLAT_ROOF) {
         albedo *= 0.85 + 0.3 * grain;
       } else if (pattern == FOLIAGE) {
         albedo *= 2.0 * getNoise(vPosition.xz + vPosition.y, 7.0);
-      } else if (pattern == CLADDING) {
-        albedo *= 1.0 - 0.22 * getStripe(vSurface.x * 2.0, footprint.x * 2.0, 0.0, 0.3);
+      } else if (pattern == SKYLIGHTS) {
+        albedo *= 1.0 - 0.15 * getStripe(vSurface.x, footprint.x, 0.0, 0.25);
+        skylight = getStripe(vSurface.x / 12.0, footprint.x / 12.0, 0.42, 0.58) * getStripe(vSurface.y / 18.0, footprint.y / 18.0, 0.15, 0.85);
+        albedo = mix(albedo, vec3(0.12, 0.2, 0.28), skylight);
       } else if (pattern >= APARTMENTS) {
         glass = drawFacade(pattern, seed, footprint, albedo);
       }
@@ -102,7 +115,7 @@ export const solidMaterial = createMaterial({
       float lampLight = 1.1 * getGroundLight(vPosition + normal * 3.0).g * exp(-vPosition.y / 7.0) + 0.035;
       float skyVisibility = mix(0.55, 1.0, max(smoothstep(0.0, 9.0, vPosition.y), normal.y));
       vec3 irradiance = getIrradiance(normal, sunlight, skyVisibility, lampLight);
-      vec3 color = albedo * irradiance;
+      vec3 color = albedo * irradiance + 0.3 * LAMP_COLOR * skylight * night;
       if (pattern == FLOODLIT) {
         color += albedo * vec3(1.0, 0.85, 0.66) * vSurface.w * night * (0.75 + 0.25 * normal.x - 0.3 * normal.y);
       }

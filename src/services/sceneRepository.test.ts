@@ -5,6 +5,10 @@ import { findParcelResult } from './planRepository';
 
 let plan;
 
+function getParcelRowIds(site) {
+  return JSON.parse(site.parcelsJson).map((parcel) => parcel.rowId);
+}
+
 beforeAll(async () => {
   plan = await openTestPlan();
 });
@@ -19,7 +23,7 @@ test('the site of a relocated parcel is centred on its allocation', async () => 
 
   expect(site.center).toEqual(newParcel.labelPosition);
   expect(site.subject.parcelRowId).toBe(newParcel.rowId);
-  expect(site.parcels.map((parcel) => parcel.rowId)).toContain(newParcel.rowId);
+  expect(getParcelRowIds(site)).toContain(newParcel.rowId);
 });
 
 test("the mass uses the whole parcel's rights", async () => {
@@ -47,9 +51,9 @@ test('a bridge kilometres away has its own surroundings', async () => {
 
   const site = await readSceneSite(plan, 'baklali-142-7', 'bridge-1');
 
-  const homeRowIds = new Set(home.parcels.map((parcel) => parcel.rowId));
   expect(getDistanceM(home.center, site.center)).toBeGreaterThan(5000);
-  expect(site.parcels.filter((parcel) => !homeRowIds.has(parcel.rowId)).length).toBeGreaterThan(0);
+  expect(getParcelRowIds(site).length).toBeGreaterThan(0);
+  expect(getParcelRowIds(site)).not.toContain(home.subject.parcelRowId);
 });
 
 test('a parcel wholly in the canal is centred on its old outline and has no mass', async () => {

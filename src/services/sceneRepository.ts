@@ -2,6 +2,7 @@ import {
   type AreaGeometry,
   type Bounds,
   createBoundsAround,
+  createLocalProjection,
   getBoundsCenter,
   getBoundsSizeM,
   getDistanceM,
@@ -15,9 +16,7 @@ import { computeBuildingMass, isDistrict, type MassResult } from '../domain/scen
 import {
   type SceneSite,
   SITE_RADIUS_M,
-  type SiteBuilding,
   type SiteFacility,
-  type SiteParcel,
   type SiteRoad,
 } from '../domain/scene/site';
 import type { Viewpoint } from '../domain/scene/viewpoints';
@@ -52,20 +51,28 @@ function findRoads(plan: PlanPackage, bounds: Bounds): Promise<SiteRoad[]> {
   );
 }
 
-function findParcels(plan: PlanPackage, bounds: Bounds): Promise<SiteParcel[]> {
-  return plan.database.getAll<SiteParcel>(
-    `SELECT row_id AS rowId, zoning_type_id AS zoningTypeId, geometry FROM new_parcels
-      WHERE row_id IN (${selectRowIdsInCells(plan, 'new_parcel_cells', bounds)})
-      AND east >= ? AND west <= ? AND north >= ? AND south <= ?`,
-    [bounds.west, bounds.east, bounds.south, bounds.north],
+/** SQLite writes the JSON, so that thousands of rows never become JavaScript objects. */
+async function selectJsonArray(plan: PlanPackage, fields: string, source: string): Promise<string> {
+  const [row] = await plan.database.getAll<{ json: string }>(
+    `SELECT json_group_array(json_object(${fields})) AS json FROM ${source}`,
+  );
+  return row?.json ?? '[]';
+}
+
+function findParcelsJson(plan: PlanPackage, bounds: Bounds): Promise<string> {
+  return selectJsonArray(
+    plan,
+    `'rowId', row_id, 'zoningTypeId', zoning_type_id, 'geometry', geometry`,
+    `new_parcels WHERE row_id IN (${selectRowIdsInCells(plan, 'new_parcel_cells', bounds)})`,
   );
 }
 
-function findBuildings(plan: PlanPackage, bounds: Bounds): Promise<SiteBuilding[]> {
-  return plan.database.getAll<SiteBuilding>(
-    `SELECT row_id AS rowId, new_row_id AS parcelRowId, storey_count AS storeyCount,
-      height_m AS heightM, geometry FROM buildings
-      WHERE row_id IN (${selectRowIdsInCells(plan, 'building_cells', bounds)})`,
+function findBuildingsJson(plan: PlanPackage, bounds: Bounds): Promise<string> {
+  return selectJsonArray(
+    plan,
+    `'rowId', row_id, 'parcelRowId', new_row_id, 'storeyCount', storey_count,
+      'heightM', height_m, 'geometry', geometry`,
+    `buildings WHERE row_id IN (${selectRowIdsInCells(plan, 'building_cells', bounds)})`,
   );
 }
 
@@ -114,16 +121,16 @@ export async function loadSceneSite(plan: PlanPackage, request: SiteRequest): Pr
   const { result, viewpoint, newParcel } = request;
   const plot = newParcel && !isDistrict(newParcel) ? newParcel : null;
   const bounds = createBoundsAround(viewpoint.center, 2 * SITE_RADIUS_M);
-  const [parcels, buildings, roads, facilityRows] = await Promise.all([
-    findParcels(plan, bounds),
-    findBuildings(plan, bounds),
+  const [parcelsJson, buildingsJson, roads, facilityRows] = await Promise.all([
+    findParcelsJson(plan, bounds),
+    findBuildingsJson(plan, bounds),
     findRoads(plan, bounds),
     findFacilities(plan, bounds),
   ]);
   // From the water, labels on the banks would only cover the ships and the bridge.
   const isOverWater = viewpoint.kind === 'canal' || viewpoint.kind === 'bridge';
-  const getDistanceToCenter = ({ position }: NearbyFacility) =>
-    getDistanceM(viewpoint.center, position);
+  const { toMetric } = createLocalProjection(viewpoint.center);
+  const getDistanceToCenter = ({ position }: NearbyFacility) => Math.hypot(...toMetric(position));
   const labelledFacilities = (isOverWater ? [] : facilityRows)
     .map((row) => measureFacility(row, result))
     .sort((first, second) => getDistanceToCenter(first) - getDistanceToCenter(second));
@@ -140,8 +147,8 @@ export async function loadSceneSite(plan: PlanPackage, request: SiteRequest): Pr
       legendColor,
       category,
     })),
-    parcels,
-    buildings,
+    parcelsJson,
+    buildingsJson,
     roads,
     facilities: facilityRows.map(({ kind, parcelRowId, heightM, longitude, latitude }) => ({
       kind,

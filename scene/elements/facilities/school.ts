@@ -10,6 +10,8 @@ import type { ModelOptions } from './modelOptions';
 const STOREY_HEIGHT_M = 3.6;
 const ROOF_COLOR = '#a9502f';
 const WHITE = { color: '#f5f3ee' };
+const LIT_WHITE = { ...WHITE, pattern: SolidPattern.floodlit, parameter: 1.4 };
+const FLAG_RED = { ...LIT_WHITE, color: '#e30a17' };
 
 function addSportsGround({ builders: { ground, solids } }: Scenery, [x, z]: Point): void {
   const track = new Path(createEllipse([x, z], 21, 10.5));
@@ -27,12 +29,21 @@ function addSportsGround({ builders: { ground, solids } }: Scenery, [x, z]: Poin
 
 function addFlag({ builders: { solids } }: Scenery, [x, z]: Point): void {
   solids.addBeam([x, 0, z], [x, 15, z], WHITE, 0.3);
-  solids.addBox([x + 2.6, 11.6, z], [5, 3.3, 0.1], {
-    color: '#e30a17',
-    pattern: SolidPattern.floodlit,
-    parameter: 0.8,
-  });
-  solids.addBox([x + 2, 12.6, z], [1.3, 1.3, 0.3], WHITE);
+  solids.addBox([x + 2.6, 11.6, z], [5, 3.3, 0.1], FLAG_RED);
+  // On each face: a white disc, the red disc that cuts it to a crescent, and a dot for the star.
+  const discs = [
+    [1.9, 0.85, 0.12, LIT_WHITE],
+    [2.15, 0.68, 0.2, FLAG_RED],
+    [3.05, 0.28, 0.12, LIT_WHITE],
+  ] as const;
+  for (const [offsetM, radiusM, depthM, finish] of discs) {
+    const outline = createEllipse([x + offsetM, 13.25], radiusM).slice(1);
+    for (const side of [-1, 1])
+      solids.addPolygon(
+        outline.map(([u, v]) => [u, v, z + side * depthM]),
+        finish,
+      );
+  }
 }
 
 /** Classroom wings with a clock tower, a flag, and a running track around a pitch. */
@@ -58,10 +69,10 @@ export function addSchool(scenery: Scenery, options: ModelOptions): void {
   solids.addBox([0, 0, -5.3], [4.4, 3.4, 0.4], { color: '#2c3e50' });
 
   const clockFace = createEllipse([0, heightM + 1.8], 2).slice(1);
-  const litWhite = { ...WHITE, pattern: SolidPattern.floodlit, parameter: 1.6 };
+
   solids.addPolygon(
     clockFace.map(([x, y]) => [x, y, -5.3]),
-    litWhite,
+    LIT_WHITE,
   );
   for (const [x, y] of [
     [0, 1.6],

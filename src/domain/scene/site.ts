@@ -62,8 +62,10 @@ export interface SceneSite {
   focus: SiteFocus;
   subject: SiteSubject;
   zoningTypes: Omit<ZoningType, 'names'>[];
-  parcels: SiteParcel[];
-  buildings: SiteBuilding[];
+  /** A JSON array of `SiteParcel`. */
+  parcelsJson: string;
+  /** A JSON array of `SiteBuilding`. */
+  buildingsJson: string;
   roads: SiteRoad[];
   facilities: SiteFacility[];
   waterway: Waterway;
