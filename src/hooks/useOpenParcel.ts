@@ -1,4 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useRef } from 'react';
 
 import { getLeadingParcels, type ParcelResult } from '../domain/parcelResult';
@@ -7,10 +8,10 @@ import type { QueryRecord } from '../domain/wallet/wallet';
 import { i18n } from '../i18n/i18n';
 import type { ParcelTarget } from '../navigation/routes';
 import { useServices } from '../platform/services';
-import { findParcelResult } from '../services/planRepository';
 import type { AppStores } from '../stores/appStores';
 import { useStores } from '../stores/storesContext';
 import { buildParcelStack } from './parcelStack';
+import { createParcelResultQuery } from './usePlan';
 
 export interface OpenParcelRequest extends ParcelTarget {
   /** False only for an action by which the user agrees to spend a unit. */
@@ -32,11 +33,16 @@ function getLeadingZoning(result: ParcelResult): QueryRecord['zoning'] {
 }
 
 /** Reads the parcel first, so that one which cannot be shown is never charged. */
-async function unlockParcel(stores: AppStores, request: OpenParcelRequest): Promise<UnlockOutcome> {
+async function unlockParcel(
+  stores: AppStores,
+  queryClient: QueryClient,
+  request: OpenParcelRequest,
+): Promise<UnlockOutcome> {
   const { plan } = stores.plan.getState();
   let result: ParcelResult | null;
   try {
-    result = plan && (await findParcelResult(plan, request.oldParcelId));
+    result =
+      plan && (await queryClient.fetchQuery(createParcelResultQuery(plan, request.oldParcelId)));
   } catch {
     return 'readFailed';
   }
@@ -58,6 +64,7 @@ export function useOpenParcel(): (request: OpenParcelRequest) => Promise<void> {
   const navigation = useContext(NavigationContainerRefContext);
   if (!navigation) throw new Error('useOpenParcel was called outside NavigationContainer');
   const stores = useStores();
+  const queryClient = useQueryClient();
   const { haptics } = useServices();
   const isRunningRef = useRef(false);
 
@@ -65,7 +72,7 @@ export function useOpenParcel(): (request: OpenParcelRequest) => Promise<void> {
     async (request) => {
       if (isRunningRef.current) return;
       isRunningRef.current = true;
-      const outcome = await unlockParcel(stores, request);
+      const outcome = await unlockParcel(stores, queryClient, request);
       isRunningRef.current = false;
 
       const { oldParcelId, destination } = request;
@@ -83,6 +90,6 @@ export function useOpenParcel(): (request: OpenParcelRequest) => Promise<void> {
         haptics.trigger('error');
       }
     },
-    [haptics, navigation, stores],
+    [haptics, navigation, queryClient, stores],
   );
 }
