@@ -28,6 +28,21 @@ async function deliverDocument(output: OutputDocument): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: `${baseName}.${format}` }).click();
 }
 
+/** Captures a copy, since the browser's capture garbles text inside a scaled parent. */
+async function captureElement(element: HTMLElement): Promise<string> {
+  const copy = element.cloneNode(true) as HTMLElement;
+  Object.assign(copy.style, { position: 'fixed', top: 0, left: 0, zIndex: -1 });
+  copy.dir = getComputedStyle(element).direction;
+  // A captured SVG cannot use the page's fonts.
+  copy.querySelectorAll('text').forEach((text) => (text.style.fontFamily = 'sans-serif'));
+  document.body.append(copy);
+  try {
+    return await captureRef({ current: copy }, { format: 'png', result: 'data-uri' });
+  } finally {
+    copy.remove();
+  }
+}
+
 function showShareSheet(imageUrl: string, fileName: string, message: string): void {
   const dialog = document.createElement('dialog');
   dialog.ariaLabel = 'Share sheet';
@@ -57,7 +72,7 @@ export const previewDocuments: Documents = {
   },
   shareDocument: deliverDocument,
   async shareView({ view, baseName, message }) {
-    const imageUrl = await captureRef(view, { format: 'png', result: 'data-uri' });
+    const imageUrl = await captureElement(view as unknown as HTMLElement);
     showShareSheet(imageUrl, `${baseName}.png`, message);
   },
 };

@@ -5,7 +5,7 @@ import { getFontFamily } from '../theme/typography';
 import { focusOnOldParcel } from './parcelSection';
 import { renderPlanSection } from './planSection';
 
-export const CARD_DRAWING_SIZE = { width: 360, height: 248 };
+export const CARD_DRAWING_SIZE = { width: 360, height: 240 };
 
 export function renderCardDrawing(
   { language, formatEdgeLength }: Formatters,

@@ -22,6 +22,8 @@ export interface PlanSectionOptions {
   allocatedRowIds?: number[];
   /** Labels the edges of the old parcel or, without one, of the allocated parcels. */
   edgeLabels?: { fontFamily: string; formatLength: (lengthM: number) => string };
+  /** The colour of the lines between new parcels. By default, that of the ground. */
+  boundaryColor?: string;
   /** In order of priority. */
   markers?: SectionMarker[];
   /** Returns SVG elements to draw over the plan, such as a scale bar. */
@@ -77,7 +79,7 @@ export function renderPlanSection(section: PlanSection, options: PlanSectionOpti
 
   const layers = [
     `<rect width="${width}" height="${height}" fill="${groundColor}"/>`,
-    `<g stroke="${groundColor}" stroke-width="${Math.min(1, pointsPerMetre * 1.5)}">`,
+    `<g stroke="${options.boundaryColor ?? groundColor}" stroke-width="${Math.min(1, pointsPerMetre * 1.5)}">`,
     renderShapes(canvas, otherShapes, emphasizedRowIds ? DIMMED_OPACITY : DEFAULT_OPACITY),
     renderShapes(canvas, section.shapes.filter(isEmphasized), 1),
     '</g>',

@@ -11,7 +11,6 @@ import type { CardData } from '../../services/reportRepository';
 import { colors, surfaces } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { Logo } from '../common/Logo';
-import { SampleDataTag } from '../common/SampleDataTag';
 import { CardAllocation } from './CardAllocation';
 import { CardText } from './CardText';
 import { CardZoning } from './CardZoning';
@@ -55,11 +54,19 @@ export function ShareCard({ data, ref }: { data: CardData; ref: Ref<View> }) {
   return (
     // Android can capture only a view that it has not flattened into its parent.
     <View ref={ref} collapsable={false} style={styles.card}>
-      <View aria-hidden style={styles.drawing}>
+      {result.plan.isSample && (
+        <CardText
+          variant="caption"
+          weight="semibold"
+          color={colors.onHighlight}
+          isCentered
+          style={styles.sampleNotice}
+        >
+          {t('common.sampleData')}
+        </CardText>
+      )}
+      <View aria-hidden style={CARD_DRAWING_SIZE}>
         <SvgXml xml={drawingSvg} />
-      </View>
-      <View style={styles.overlay}>
-        <SampleDataTag style={styles.sampleTag} />
         <View style={styles.brand}>
           <Logo size={26} />
           <CardText weight="bold">{t('common.appName')}</CardText>
@@ -97,23 +104,14 @@ export function ShareCard({ data, ref }: { data: CardData; ref: Ref<View> }) {
 
 const styles = StyleSheet.create({
   card: { width: CARD_WIDTH, minHeight: MIN_CARD_HEIGHT, backgroundColor: surfaces.chrome.surface },
-  drawing: { ...CARD_DRAWING_SIZE, direction: 'ltr' },
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    start: spacing.page,
-    end: spacing.small,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.small,
-  },
-  sampleTag: { flexShrink: 1, borderTopStartRadius: 0, borderTopEndRadius: 0 },
+  sampleNotice: { padding: 2, backgroundColor: colors.highlight },
   brand: {
+    position: 'absolute',
+    top: 6,
+    end: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    marginStart: 'auto',
-    marginTop: spacing.small,
     paddingVertical: 2,
     paddingStart: spacing.tiny,
     paddingEnd: 10,

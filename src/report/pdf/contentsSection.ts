@@ -24,12 +24,16 @@ function createTableRow(className: string, columns: Layout[]): Layout {
 
 /** Describes the largest allocated parcel or, without one, the largest use of the old ground. */
 function describeLeadingUse(formatters: Formatters, result: ParcelResult) {
-  const { t, formatArea, formatName, formatPercent } = formatters;
-  const [allocated] = result.allocation?.parcels ?? [];
-  if (allocated) {
-    const { legendColor, names } = allocated.newParcel.zoningType;
-    const detail = t('report.card.allocated', { area: formatArea(allocated.allocatedAreaM2) });
-    return { color: legendColor, name: formatName(names), detail };
+  const { t, formatArea, formatInteger, formatName, formatPercent } = formatters;
+  const { allocation } = result;
+  const [largest, ...others] = allocation?.parcels ?? [];
+  if (allocation && largest) {
+    const { legendColor, names } = largest.newParcel.zoningType;
+    const details = [t('report.card.allocated', { area: formatArea(allocation.totalAreaM2) })];
+    if (others.length > 0) {
+      details.push(t('report.card.moreParcels', { total: formatInteger(others.length) }));
+    }
+    return { color: legendColor, name: formatName(names), detail: details.join(' · ') };
   }
   const { color, name, percent } = [
     ...summarizeOverlaps(result.overlaps).map(({ zoningType, percent }) => ({
@@ -42,7 +46,7 @@ function describeLeadingUse(formatters: Formatters, result: ParcelResult) {
       name: t(`result.remainders.${kind}`),
       percent,
     })),
-  ].reduce((largest, use) => (use.percent > largest.percent ? use : largest));
+  ].reduce((leading, use) => (use.percent > leading.percent ? use : leading));
   return { color, name, detail: `${t('report.groundShare')}: ${formatPercent(percent)}` };
 }
 

@@ -1,11 +1,10 @@
 import type { ParcelResult } from '../../domain/parcelResult';
 import type { Formatters } from '../../i18n/formatters';
-import { formatNewParcelName, formatPlanVersion } from '../../i18n/resultText';
+import { formatNewParcelName } from '../../i18n/resultText';
 import { formatPosition, listCorners } from './corners';
 import { createBox, createGridRows, createStack, createText } from './layout';
 import type { Section } from './pagination';
 import { createCaption, createHeading } from './parts';
-import type { ParcelReportData } from './reportData';
 import { CONTENT_WIDTH, TEXT_STYLES } from './styles';
 import { createKeyedRow, createSymbol, renderCornerMarker } from './symbols';
 import { wrapText } from './textMetrics';
@@ -65,17 +64,4 @@ export function createCornerSection({ t }: Formatters, result: ParcelResult): Se
     rows: createGridRows(4, 4, entries),
     rowGap: 4,
   };
-}
-
-export function createSourceSection(formatters: Formatters, data: ParcelReportData): Section {
-  const { t } = formatters;
-  const { plan } = data.result;
-  const lines = createStack(0, [
-    createText('strong', plan.name, { direction: 'auto' }),
-    createText('body', formatPlanVersion(formatters, plan)),
-    !plan.isSample && plan.isRegisterChecked && createText('body', t('result.registerChecked')),
-    createText('body', data.link, { tone: 'accent', direction: 'ltr' }),
-    plan.attribution !== null && createCaption(plan.attribution, { direction: 'auto' }),
-  ]);
-  return { heading: createHeading(t('report.source')), headingGap: 4, rows: [lines] };
 }

@@ -47,6 +47,7 @@ function createDrawing(formatters: Formatters, options: DrawingOptions): Layout 
     ...focus,
     ...size,
     surface: 'document',
+    boundaryColor: surfaces.chrome.secondaryText,
     edgeLabels: {
       fontFamily: getFontStack(formatters.language),
       formatLength: formatters.formatEdgeLength,

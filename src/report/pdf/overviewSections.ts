@@ -99,7 +99,7 @@ function createAllocationCard(
         createText('heading', formatName(zoningType.names)),
       ),
       createRow(GAP, [
-        { content: createText('body', name) },
+        { width: 160, content: createText('body', name) },
         {
           content:
             relocation !== null &&

@@ -22,6 +22,11 @@ const LOGO_SIZE = 26;
 const QR_CODE_SIZE = 92;
 const AUTHOR_WIDTH = 200;
 
+export interface PageNumbering {
+  pageNumber: number;
+  pageCount: number;
+}
+
 export interface Heading {
   title: string;
   isArticle18?: boolean;
@@ -66,7 +71,7 @@ export function createTitleBand(options: ReportOptions, plan: PlanMeta, heading:
   const { t, formatDate } = options.formatters;
   const brand = `${t('common.appName')} · ${t('report.title')}`;
   const details = [
-    isolateText(plan.district),
+    isolateText(plan.name),
     heading.isArticle18 && t('common.article18'),
     formatDate(options.date),
   ];
@@ -110,25 +115,29 @@ export function createContinuationBand({ formatters }: ReportOptions, heading: H
 export function createFooter(
   { formatters }: ReportOptions,
   plan: PlanMeta,
-  pageNumber: number,
-  pageCount: number,
+  { qrCode }: Heading,
+  numbering: PageNumbering,
 ): Block {
   const { t, formatInteger } = formatters;
-  const numbering = t('report.pageNumber', {
-    page: formatInteger(pageNumber),
-    total: formatInteger(pageCount),
+  const pageText = t('report.pageNumber', {
+    page: formatInteger(numbering.pageNumber),
+    total: formatInteger(numbering.pageCount),
   });
-  const content = createStack(2, [
+  const origin = plan.isSample
+    ? createLabel(t('common.sampleData'), { tone: 'warning', align: 'end' })
+    : plan.isRegisterChecked && createCaption(t('result.registerChecked'), { align: 'end' });
+  const source = [
+    formatPlanVersion(formatters, plan),
+    plan.attribution && isolateText(plan.attribution),
+  ];
+  const content = createStack(1, [
     createText('caption', t('common.disclaimer')),
+    createCaption(source.filter(Boolean).join(' · ')),
     createRow(10, [
-      { content: createCaption(formatPlanVersion(formatters, plan)) },
-      {
-        width: 290,
-        content:
-          plan.isSample && createLabel(t('common.sampleData'), { tone: 'warning', align: 'end' }),
-      },
-      { width: 112, content: createLabel(numbering, { align: 'end' }) },
+      { content: qrCode && createCaption(qrCode.link, { tone: 'accent', direction: 'ltr' }) },
+      { width: 290, content: origin },
+      { width: 112, content: createLabel(pageText, { align: 'end' }) },
     ]),
   ]);
-  return createBox('', [12, PAGE_MARGIN], createBox('overlined', [8, 0], content))(PAGE_WIDTH);
+  return createBox('', [10, PAGE_MARGIN], createBox('overlined', [8, 0], content))(PAGE_WIDTH);
 }

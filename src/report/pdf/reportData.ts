@@ -4,8 +4,8 @@ import type { PlanSection } from '../../domain/plan';
 import type { ReportAuthor } from '../../domain/reportAuthor';
 import type { Formatters } from '../../i18n/formatters';
 
-export const MAIN_DRAWING_SIZE = { width: 534, height: 390 };
-export const ALLOCATION_DRAWING_SIZE = { width: 270, height: 190 };
+export const MAIN_DRAWING_SIZE = { width: 534, height: 376 };
+export const ALLOCATION_DRAWING_SIZE = { width: 270, height: 176 };
 
 export interface DrawingSize {
   width: number;

@@ -4,12 +4,7 @@ import { getStatusNotice } from '../../i18n/resultText';
 import { formatOldParcelName } from '../exportText';
 import { markup } from '../markup';
 import { createContentsSection } from './contentsSection';
-import {
-  createCornerSection,
-  createNearbySection,
-  createNoteSections,
-  createSourceSection,
-} from './detailSections';
+import { createCornerSection, createNearbySection, createNoteSections } from './detailSections';
 import { createGroundSection } from './groundSection';
 import type { Block } from './layout';
 import {
@@ -31,9 +26,10 @@ import {
 } from './styles';
 
 /** The footer is measured before the page count is known, with a count at least as wide. */
-const WIDEST_PAGE_NUMBER = 999;
+const WIDEST_NUMBERING = { pageNumber: 999, pageCount: 999 };
 
 interface Page {
+  heading: Heading;
   band: Block;
   blocks: Block[];
 }
@@ -52,10 +48,11 @@ function createPages(
   const titleBand = createTitleBand(options, plan, heading);
   const continuationBand = createContinuationBand(options, heading);
   const getBand = (pageIndex: number) => (pageIndex === 0 ? titleBand : continuationBand);
-  const footer = createFooter(options, plan, WIDEST_PAGE_NUMBER, WIDEST_PAGE_NUMBER);
+  const footer = createFooter(options, plan, heading, WIDEST_NUMBERING);
   const getAvailableHeight = (pageIndex: number) =>
     PAGE_HEIGHT - getBand(pageIndex).height - BODY_PADDING - footer.height;
   return paginateSections(sections, getAvailableHeight).map((blocks, pageIndex): Page => ({
+    heading,
     band: getBand(pageIndex),
     blocks,
   }));
@@ -81,7 +78,6 @@ function createParcelPages(options: ReportOptions, data: ParcelReportData): Page
     ...createNoteSections(formatters, result),
     ...(isNearbyFirst ? [] : [nearbySection]),
     createCornerSection(formatters, result),
-    createSourceSection(formatters, data),
   ]);
 }
 
@@ -125,11 +121,12 @@ export function renderReport(
     ...chapters.flatMap((chapter) => chapter.pages),
   ];
   const names = parcels.map(({ result }) => formatOldParcelName(formatters, result));
-  const body = pages.map(
-    ({ band, blocks }, index) => markup`<section class="page">${band.html}
-      <main>${blocks.map((block) => block.html)}</main>
-      <footer>${createFooter(options, plan, index + 1, pages.length).html}</footer></section>`,
-  );
+  const pageCount = pages.length;
+  const body = pages.map(({ heading, band, blocks }, index) => {
+    const footer = createFooter(options, plan, heading, { pageNumber: index + 1, pageCount });
+    return markup`<section class="page">${band.html}
+      <main>${blocks.map((block) => block.html)}</main><footer>${footer.html}</footer></section>`;
+  });
   const html = markup`<!DOCTYPE html>
 <html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}"><head>
 <meta charset="utf-8">
@@ -138,5 +135,5 @@ export function renderReport(
 <title>${t('report.title')} · ${names.join(', ')}</title>
 <style>${renderStyles(language, fonts)}</style>
 </head><body>${body}</body></html>`;
-  return { html: html.source, pageCount: pages.length };
+  return { html: html.source, pageCount };
 }
