@@ -21,6 +21,7 @@ interface MapLevelRow {
   cell_size_degrees: number;
 }
 
+/** The most grid cells in view at which a generalized level is tried. */
 const MAX_CELL_COUNT = 30;
 
 /** A vertex with 7 decimals takes 24 characters of GeoJSON. */
@@ -29,19 +30,19 @@ const ESTIMATED_VERTEX_COUNT = 'length(geometry) / 24 AS vertex_count';
 const EXACT_LEVELS = {
   oldParcels: {
     cellTable: 'old_parcel_cells',
-    maxCellCount: MAX_CELL_COUNT,
+    maxCellCount: 16,
     shapesSql: `(SELECT *, NULL AS style, ${ESTIMATED_VERTEX_COUNT} FROM old_parcels)`,
   },
   newParcels: {
     cellTable: 'new_parcel_cells',
-    maxCellCount: MAX_CELL_COUNT,
+    maxCellCount: 16,
     shapesSql: `(SELECT *, ${ESTIMATED_VERTEX_COUNT},
       (SELECT legend_color FROM zoning_types WHERE id = zoning_type_id) AS style FROM new_parcels)`,
   },
   // The table has no bounds, so only the grid cells select its rows.
   roads: {
     cellTable: 'road_cells',
-    maxCellCount: 3 * MAX_CELL_COUNT,
+    maxCellCount: 90,
     shapesSql: `(SELECT *, width_m AS style, ${ESTIMATED_VERTEX_COUNT},
       -180 AS west, -90 AS south, 180 AS east, 90 AS north FROM roads)`,
   },

@@ -40,22 +40,24 @@ interface ShapeRow<Style> {
   geometry: string;
 }
 
-/** Returns SQL for the squared distance in metres between a row's bounds and `bounds`. */
-function selectSquaredDistance({ west, south, east, north }: Bounds): string {
+/** Returns the SQL condition that a row's bounds are within `NEARBY_RADIUS_M` of `anchor`. */
+function selectIsNearby({ west, south, east, north }: Bounds): string {
   const [scaleX, scaleY] = createLocalProjection([west, south]).toMetric([west + 1, south + 1]);
   const gapX = `max(west - (${east}), (${west}) - east, 0) * ${scaleX}`;
   const gapY = `max(south - (${north}), (${south}) - north, 0) * ${scaleY}`;
-  return `(${gapX} * ${gapX} + ${gapY} * ${gapY})`;
+  return `${gapX} * ${gapX} + ${gapY} * ${gapY} <= ${NEARBY_RADIUS_M ** 2}`;
 }
 
-/** Returns SQL for how far, in degrees, a row lies outside `bounds`. It is 0 for a row in view. */
-function selectViewDistance({ west, south, east, north }: Bounds): string {
+/** Returns SQL for how far, in degrees, a row lies outside `bounds`; 0 if it touches them. */
+function selectGap({ west, south, east, north }: Bounds): string {
   return `max(0, west - (${east}), (${west}) - east, south - (${north}), (${south}) - north)`;
 }
 
-function selectAnchorDistance(anchors: Bounds[]): string {
+/** Orders rows by their gap to the view, then to the nearest anchor, then from the largest. */
+function selectPriority(bounds: Bounds, anchors: Bounds[] = []): string {
   // With one argument, min() would be the aggregate function.
-  return `min(9e99, ${anchors.map(selectSquaredDistance).join(', ')})`;
+  const anchorGap = anchors.length > 0 ? [`min(360, ${anchors.map(selectGap).join(', ')})`] : [];
+  return [selectGap(bounds), ...anchorGap, 'row_id'].join(', ');
 }
 
 function getSearchAreas(bounds: Bounds, anchors?: Bounds[]): Bounds[] {
@@ -71,7 +73,7 @@ function selectShapesIn(level: MapLevel, bounds: Bounds, anchors?: Bounds[]): st
   return `FROM ${level.shapesSql} WHERE row_id IN (${rowIds})
     AND east >= ${bounds.west} AND west <= ${bounds.east}
     AND north >= ${bounds.south} AND south <= ${bounds.north}
-    ${anchors ? `AND ${selectAnchorDistance(anchors)} <= ${NEARBY_RADIUS_M ** 2}` : ''}`;
+    ${anchors ? `AND (${anchors.map(selectIsNearby).join(' OR ')})` : ''}`;
 }
 
 /** Returns the size of the level's shapes in view, or null if they exceed the budget. */
@@ -115,9 +117,7 @@ export async function readShapes<Style>(
   const overscanBounds = expandBounds(bounds, getBoundsSizeM(bounds).widthM * OVERSCAN_RATIO);
   const rows = await plan.database.getAll<ShapeRow<Style>>(
     `SELECT row_id, style, geometry ${selectShapesIn(level, overscanBounds, anchors)}
-      ORDER BY ${selectViewDistance(bounds)},
-        ${anchors ? `${selectAnchorDistance(anchors)},` : ''} row_id
-      LIMIT ?`,
+      ORDER BY ${selectPriority(bounds, anchors)} LIMIT ?`,
     [budget.shapeCount],
   );
   const keyPrefix = `${plan.meta.version}:${level.name}`;
