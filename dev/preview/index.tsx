@@ -15,6 +15,7 @@ import { previewLayoutDirection } from './layoutDirection';
 import { previewLocation } from './location';
 import { PreviewMapView } from './mapView';
 import { createPreviewNotifications } from './notifications';
+import { ignoreFrameMessagesAsLinks } from './parcelLinks';
 import { createPreviewPlanStorage } from './planStorage';
 import { PreviewSceneView } from './sceneView';
 import { previewTokenStorage } from './tokenStorage';
@@ -52,4 +53,5 @@ function PreviewRoot() {
   );
 }
 
+ignoreFrameMessagesAsLinks();
 registerRootComponent(PreviewRoot);
