@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { CODE_LENGTH, readCode } from '../../domain/signInInput';
+import { useServices } from '../../platform/services';
 import { colors, surfaces } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -16,9 +17,10 @@ interface CodeBoxesProps {
 /** Six boxes under one invisible input, so that paste, autofill and screen readers see one field. */
 export function CodeBoxes({ code, hasError, onChange }: CodeBoxesProps) {
   const { t } = useTranslation();
+  const { isRightToLeft } = useServices().layoutDirection;
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRightToLeft && styles.reversedRow]}>
       {Array.from({ length: CODE_LENGTH }, (_, index) => (
         <View
           key={index}
@@ -53,7 +55,9 @@ export function CodeBoxes({ code, hasError, onChange }: CodeBoxesProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.small, direction: 'ltr' },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.small },
+  // A code reads from left to right in every language.
+  reversedRow: { flexDirection: 'row-reverse' },
   box: {
     width: 48,
     height: 56,

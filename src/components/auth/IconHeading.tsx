@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../common/Icon';
 interface IconHeadingProps {
   icon: IconName;
   title: string;
-  /** A capital label above the title. */
+  /** A capital label above the title, which is then a value on one line. */
   overline?: string;
 }
 
@@ -20,7 +20,13 @@ export function IconHeading({ icon, title, overline }: IconHeadingProps) {
       </View>
       <View style={styles.texts}>
         {overline !== undefined && <AppText variant="label">{overline}</AppText>}
-        <AppText role="heading" variant={overline ? 'cardTitle' : 'heading'} style={styles.title}>
+        <AppText
+          role="heading"
+          variant={overline ? 'cardTitle' : 'heading'}
+          numberOfLines={overline ? 1 : undefined}
+          ellipsizeMode="middle"
+          style={styles.title}
+        >
           {title}
         </AppText>
       </View>

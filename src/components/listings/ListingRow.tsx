@@ -31,7 +31,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
           <AppText weight="semibold">{`${neighbourhood} · ${area}`}</AppText>
           <View style={styles.zoning}>
             {legendColor !== undefined && <ColorChip color={legendColor} size={14} />}
-            <AppText tone="secondaryText" numberOfLines={2} style={styles.zoningName}>
+            <AppText tone="secondaryText" numberOfLines={1} style={styles.zoningName}>
               {zoning}
             </AppText>
           </View>
@@ -66,7 +66,7 @@ export function ListingSkeletons() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 10 },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2, marginStart: spacing.medium },
-  zoning: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  zoning: { flexDirection: 'row', alignItems: 'center', gap: 6, alignSelf: 'stretch' },
   zoningName: { flexShrink: 1 },
   skeletons: { gap: spacing.medium },
   skeletonLines: { flex: 1, gap: 10, marginStart: spacing.medium },

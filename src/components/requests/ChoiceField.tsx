@@ -36,6 +36,6 @@ export function ChoiceField({ name, label, options, onFocus }: ChoiceFieldProps)
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  option: { flexGrow: 1 },
+  option: { flexGrow: 1, paddingHorizontal: spacing.small },
   pairedOption: { flexBasis: '40%' },
 });

@@ -1,6 +1,6 @@
 import { type FieldPath, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { parseAmount, regroupAmount } from '../../domain/amountInput';
 import type { RequestFormInput } from '../../domain/requestForm';
@@ -12,6 +12,9 @@ import { TextField } from '../common/TextField';
 
 const MAX_TEXT_LENGTH = 40;
 
+/** Fits a nine-digit amount. With large text, the two fields no longer share a row. */
+const MIN_FIELD_WIDTH = 124;
+
 interface RangeFieldsProps {
   range: 'budget' | 'size';
   /** Receives the focus from the keyboard's Next key. */
@@ -21,6 +24,7 @@ interface RangeFieldsProps {
 function AmountField({ range, bound, nextField }: RangeFieldsProps & { bound: 'min' | 'max' }) {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const { getValues, setFocus, trigger } = useFormContext<RequestFormInput>();
   const { ref, value, error, onChange, onBlur } = useRequestField(`${range}.${bound}`);
 
@@ -50,7 +54,7 @@ function AmountField({ range, bound, nextField }: RangeFieldsProps & { bound: 'm
       enterKeyHint="next"
       inputMode="numeric"
       maxLength={MAX_TEXT_LENGTH}
-      style={styles.field}
+      style={[styles.field, { minWidth: MIN_FIELD_WIDTH * fontScale }]}
     />
   );
 }
@@ -72,6 +76,6 @@ export function RangeFields({ range, nextField }: RangeFieldsProps) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.small },
-  fields: { flexDirection: 'row', gap: spacing.small },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   field: { flex: 1 },
 });
