@@ -96,7 +96,3 @@ export function createPreviewNotifications(apiBaseUrl: string): Notifications {
     },
   };
 }
-
-export const previewNotifications = createPreviewNotifications(
-  `http://${location.hostname}:${localStorage.getItem('pafta.dev.apiPort') ?? 8000}`,
-);

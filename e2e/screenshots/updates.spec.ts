@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 import { buildSamplePackage } from '../../dev/scripts/python';
 import { pressButton, selectTab } from '../support/app';
@@ -39,6 +39,10 @@ async function pressRow(page: Page, text: string) {
   await page.getByRole('button', { name: text }).first().click();
 }
 
+function scrollToCenter(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 captureScreens('follows', async (context) => {
   const { page, t, open, capture } = context;
   await open({ storage: createWalletStorage(WALLETS.credits) });
@@ -50,9 +54,7 @@ captureScreens('follows', async (context) => {
   await selectTab(page, t('common.tabs.account'));
   await expect(page.getByText(t('follows.followed'))).toBeHidden({ timeout: 15_000 });
   await pressRow(page, t('updates.check'));
-  await page.getByText(t('updates.failures.connection')).evaluate((notice) => {
-    notice.scrollIntoView({ block: 'center' });
-  });
+  await scrollToCenter(page.getByText(t('updates.failures.connection')));
   await capture('plan-update-failed');
 
   const finishDownload = await announceUpdate(page);
@@ -71,7 +73,7 @@ captureScreens('follows', async (context) => {
   await capture('followed-parcels');
   for (const [name, number] of Object.entries({ rights: '96/11', allocation: '118/23' })) {
     await pressRow(page, number);
-    await page.getByRole('heading', { name: t('follows.change.title') }).scrollIntoViewIfNeeded();
+    await scrollToCenter(page.getByLabel(t('follows.change.dismiss')));
     await capture(`result-changed-${name}`);
     await pressButton(page, t('common.back'));
   }

@@ -181,7 +181,9 @@ describe('the list', () => {
   test('says that alerts are off after the toggle, and turns them on again', async () => {
     await renderApp({ services: (await seedFollows([PARCEL_IDS.unchanged])).services });
     await selectTab('Account');
-    await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Zoning change alerts'), 'valueChange', false),
+    );
     await pressButton(/^Followed parcels/);
     expect(screen.getByText('Alerts are off')).toBeOnTheScreen();
 

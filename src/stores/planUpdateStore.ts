@@ -84,7 +84,6 @@ export function createPlanUpdateStore(
         if (isManual) set({ status });
       }
 
-      reportStatus({ phase: 'checking' });
       let release: PlanRelease | null;
       try {
         release = await fetchLatestRelease();
@@ -103,8 +102,12 @@ export function createPlanUpdateStore(
 
     return {
       status: { phase: 'idle' },
-      checkForUpdate: ({ isManual = false } = {}) =>
-        checkMutex.runExclusive(() => runCheck(isManual)),
+      checkForUpdate({ isManual = false } = {}) {
+        // Set before queueing, since an automatic check can hold the mutex until its timeout.
+        if (isManual && get().status.phase !== 'downloading')
+          set({ status: { phase: 'checking' } });
+        return checkMutex.runExclusive(() => runCheck(isManual));
+      },
     };
   });
 }
