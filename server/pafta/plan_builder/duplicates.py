@@ -7,10 +7,9 @@ from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.problems import ProblemLog
 from pafta.plan_builder.records import ParcelT
 
-# Limits for recognizing a download that was saved with another parcel's polygon.
-MAX_MATCHING_AREA_ERROR_RATIO = 0.06
-MIN_MISMATCHED_AREA_FACTOR = 2
-MIN_MISMATCHED_DISTANCE_M = 10_000
+MAX_AREA_FACTOR = 2
+# A nearer polygon may be another part or version of the parcel, so it is never dropped.
+MAX_PART_DISTANCE_M = 10_000
 
 
 def find_unique_indices(layer: Layer[ParcelT], log: ProblemLog) -> list[int]:
@@ -26,7 +25,7 @@ def find_unique_indices(layer: Layer[ParcelT], log: ProblemLog) -> list[int]:
 
 def _merge_duplicates(layer: Layer[ParcelT], indices: list[int], log: ProblemLog) -> int:
     """Return the index to keep. Log each of the others as a repair or an error."""
-    kept, *others = sorted(indices, key=lambda index: not _matches_stated_area(layer, index))
+    kept, *others = sorted(indices, key=lambda index: contradicts_stated_area(layer, index))
     subject = f"parcel {layer.records[kept].number or 'without a number'}"
     kept_location = layer.locations[kept]
     for index in others:
@@ -35,7 +34,7 @@ def _merge_duplicates(layer: Layer[ParcelT], indices: list[int], log: ProblemLog
         is_same_polygon = layer.geometries[index] == layer.geometries[kept]
         if is_same_polygon and not different_fields:
             log.add_repair(location, f"dropped {subject}, a duplicate of {kept_location}")
-        elif not different_fields and _is_mismatched_polygon(layer, index, kept):
+        elif not different_fields and _is_foreign_polygon(layer, index, kept):
             log.add_repair(
                 location,
                 f"dropped a different polygon of {subject}: it has {layer.areas_m2[index]:.0f} m² "
@@ -53,19 +52,18 @@ def _list_different_fields(first: ParcelT, second: ParcelT) -> list[str]:
     return [name for name in names if getattr(first, name) != getattr(second, name)]
 
 
-def _matches_stated_area(layer: Layer[ParcelT], index: int) -> bool:
+def contradicts_stated_area(layer: Layer[ParcelT], index: int) -> bool:
     stated_area = layer.records[index].stated_area_m2
     if stated_area is None:
         return False
-    return abs(layer.areas_m2[index] / stated_area - 1) <= MAX_MATCHING_AREA_ERROR_RATIO
+    return not 1 / MAX_AREA_FACTOR <= stated_area / layer.areas_m2[index] <= MAX_AREA_FACTOR
 
 
-def _is_mismatched_polygon(layer: Layer[ParcelT], index: int, kept: int) -> bool:
-    """Tell whether both area and position rule out `index` as a version or a part of `kept`."""
-    smaller_area, larger_area = sorted((layer.areas_m2[index], layer.areas_m2[kept]))
+def _is_foreign_polygon(layer: Layer[ParcelT], index: int, kept: int) -> bool:
+    """Tell whether `index` is a download that was saved with another parcel's polygon."""
     distance_m: float = layer.metric_geometries[index].distance(layer.metric_geometries[kept])
     return (
-        _matches_stated_area(layer, kept)
-        and larger_area > smaller_area * MIN_MISMATCHED_AREA_FACTOR
-        and distance_m > MIN_MISMATCHED_DISTANCE_M
+        contradicts_stated_area(layer, index)
+        and not contradicts_stated_area(layer, kept)
+        and distance_m > MAX_PART_DISTANCE_M
     )

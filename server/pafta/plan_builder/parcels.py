@@ -1,6 +1,10 @@
 """Loads old and new parcels: unique, with resolved areas, in an order that ignores the source's."""
 
-from pafta.plan_builder.duplicates import find_unique_indices
+from pafta.plan_builder.duplicates import (
+    MAX_AREA_FACTOR,
+    contradicts_stated_area,
+    find_unique_indices,
+)
 from pafta.plan_builder.geometry import POLYGON_DIMENSION
 from pafta.plan_builder.layer import Layer
 from pafta.plan_builder.layer_reader import LayerReader
@@ -8,8 +12,6 @@ from pafta.plan_builder.problems import ProblemLog
 from pafta.plan_builder.records import NewParcelRecord, OldParcelRecord, ParcelNumber, ParcelT
 from pafta.plan_builder.values import resolve_area
 from pafta.plan_builder.zoning_types import Legend
-
-MAX_AREA_FACTOR = 2
 
 
 def load_old_parcels(reader: LayerReader) -> Layer[OldParcelRecord]:
@@ -54,9 +56,8 @@ def list_areas(layer: Layer[ParcelT]) -> list[float]:
 
 
 def _resolve_areas(layer: Layer[ParcelT], log: ProblemLog) -> None:
-    for record, location, polygon_area in zip(
-        layer.records, layer.locations, layer.areas_m2, strict=True
-    ):
+    for index, record in enumerate(layer.records):
+        location, polygon_area = layer.locations[index], layer.areas_m2[index]
         if record.area_m2 is None:
             continue
         try:
@@ -67,5 +68,5 @@ def _resolve_areas(layer: Layer[ParcelT], log: ProblemLog) -> None:
             continue
         if len(record.area_m2) > 1:
             record.area_m2 = (area,)
-        if not 1 / MAX_AREA_FACTOR <= area / polygon_area <= MAX_AREA_FACTOR:
+        if contradicts_stated_area(layer, index):
             log.add_warning(location, f"area_m2 = {area} but the polygon has {polygon_area:.0f} m²")

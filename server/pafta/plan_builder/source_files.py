@@ -3,6 +3,7 @@
 import csv
 import io
 import itertools
+import json
 import warnings
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
@@ -19,7 +20,8 @@ from pafta.plan_builder.records import Record
 from pafta.plan_builder.values import convert_to_text
 from pafta.plan_package.identifiers import fold_text
 
-GEOMETRY_SUFFIXES = (".geojson", ".json", ".gpkg", ".shp", ".kml", ".kmz", ".gml", ".zip")
+GEOJSON_SUFFIXES = (".geojson", ".json")
+GEOMETRY_SUFFIXES = (*GEOJSON_SUFFIXES, ".gpkg", ".shp", ".kml", ".kmz", ".gml", ".zip")
 DELIMITED_SUFFIXES = (".csv", ".tsv", ".txt")
 SPREADSHEET_SUFFIXES = (".xlsx", ".ods")
 SOURCE_SUFFIXES = (*GEOMETRY_SUFFIXES, *DELIMITED_SUFFIXES, *SPREADSHEET_SUFFIXES)
@@ -77,7 +79,7 @@ def read_tables(
             f"text is not valid {error.encoding}; "
             'set the layer\'s encoding, for example encoding = "windows-1254"'
         ) from error
-    except (DataSourceError, DataLayerError, OSError, csv.Error) as error:
+    except (DataSourceError, DataLayerError, OSError, csv.Error, json.JSONDecodeError) as error:
         raise UnreadableFileError(f"cannot read the file: {error}") from error
 
 
@@ -86,7 +88,7 @@ def _select_layers(path: Path, source: Source) -> list[str | None]:
         return list(source.layer)
     suffix = path.suffix.lower()
     # A GeoJSON file has one layer, and listing it would parse the whole file again.
-    if suffix in (".geojson", ".json"):
+    if suffix in GEOJSON_SUFFIXES:
         return [None]
     # list_layers takes no WRITE_GFS option, so it gets a GML file's content instead of its path.
     layers = pyogrio.list_layers(path.read_bytes() if suffix == ".gml" else path)
@@ -104,6 +106,8 @@ def _read_features(
     metadata, feature_ids, geometries, columns = pyogrio.raw.read(
         path, layer=layer_name, encoding=source.encoding, force_2d=True, return_fids=True, **options
     )
+    if path.suffix.lower() in GEOJSON_SUFFIXES:
+        _validate_feature_count(path, len(feature_ids))
     column_names = metadata["fields"].tolist()
     match = match_fields(column_names, record_type, source.fields)
     if len(feature_ids):
@@ -116,6 +120,17 @@ def _read_features(
         geometries=None if geometries is None else shapely.from_wkb(geometries, on_invalid="fix"),
         crs=metadata["crs"],
     )
+
+
+def _validate_feature_count(path: Path, read_count: int) -> None:
+    """GDAL skips a GeoJSON feature whose type is not "Feature", without a warning."""
+    document = json.loads(path.read_text(encoding="utf-8-sig", errors="replace"), strict=False)
+    features = document.get("features") or []
+    if len(features) == read_count:
+        return
+    for index, feature in enumerate(features):
+        if not isinstance(feature, dict) or feature.get("type") != "Feature":
+            raise UnreadableFileError(f'feature {index} lacks "type": "Feature"')
 
 
 def _read_sheet(

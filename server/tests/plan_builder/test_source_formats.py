@@ -207,6 +207,18 @@ def test_spreadsheet_error_names_the_row(sources):
     assert "register.xlsx, row 4: area_m2 = '#REF!'" in sources.build_error_text()
 
 
+@pytest.mark.parametrize("feature_type", ["Featur", "feature", None])
+def test_geojson_feature_with_a_wrong_type_is_an_error(sources, feature_type):
+    parcels = [make_old_parcel(), make_old_parcel(make_box(y=40), parcel=8)]
+    sources.set_features("old_parcels", parcels)
+    path = sources.directory / "old_parcels.geojson"
+    collection = json.loads(path.read_bytes())
+    collection["features"][1]["type"] = feature_type
+    path.write_text(json.dumps(collection))
+
+    assert 'old_parcels.geojson: feature 1 lacks "type": "Feature"' in sources.build_error_text()
+
+
 def test_geojson_column_may_mix_numbers_and_text(sources):
     parcels = [make_old_parcel(area_m2=1), make_old_parcel(make_box(y=40), parcel=8, area_m2=1)]
     sources.set_features("old_parcels", parcels)
