@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     TOO_MANY_ATTEMPTS = "too_many_attempts"
     EMAIL_REJECTED = "email_rejected"
     UNAUTHORIZED = "unauthorized"
+    ACCOUNT_DELETED = "account_deleted"
     NOT_FOUND = "not_found"
     METHOD_NOT_ALLOWED = "method_not_allowed"
     LIMIT_REACHED = "limit_reached"
@@ -40,6 +41,7 @@ STATUS_BY_CODE = {
     ErrorCode.CODE_EXPIRED: 400,
     ErrorCode.TOO_MANY_ATTEMPTS: 400,
     ErrorCode.UNAUTHORIZED: 401,
+    ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
     ErrorCode.LIMIT_REACHED: 409,
@@ -119,7 +121,7 @@ async def handle_exception(request: Request, exception: Exception) -> JSONRespon
         # OAuth clients detect a failure by this member and may ignore the status code.
         content["error"] = get_oauth_error(error.status_code)
     headers = {}
-    if error.body.code is ErrorCode.UNAUTHORIZED:
+    if error.status_code == 401:
         headers["WWW-Authenticate"] = "Bearer"
     if error.body.retry_after_seconds is not None:
         headers["Retry-After"] = str(error.body.retry_after_seconds)

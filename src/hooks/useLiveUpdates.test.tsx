@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createRequest, openMyRequests } from '../testing/onlineFlows';
@@ -20,6 +21,17 @@ test('checks for a plan update when the server announces one', async () => {
   act(() => stores.planUpdate.setState({ checkForUpdate }));
 
   await server.publishPlan(TEST_PACKAGE_PATH);
+
+  await waitFor(() => expect(checkForUpdate).toHaveBeenCalled());
+});
+
+test('checks for a plan update when the socket opens, since it may have missed one', async () => {
+  const { stores } = await renderApp({ services: server.createServices() });
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+  // The return to the foreground has already made its own check.
+  const checkForUpdate = jest.fn();
+  act(() => stores.planUpdate.setState({ checkForUpdate }));
 
   await waitFor(() => expect(checkForUpdate).toHaveBeenCalled());
 });

@@ -4,6 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../platform/services';
 import { connectLiveUpdates } from '../services/liveUpdates';
 import { useAppStore, useStores } from '../stores/storesContext';
+import { useCallApi } from './useAuth';
 import { getRequestsKey } from './useBuyerRequests';
 import { LISTINGS_KEY } from './useListings';
 
@@ -13,7 +14,8 @@ const LISTINGS_REFETCH_DELAY_MS = 500;
 /** Refetches what the server announces as changed, while the app is online and in front. */
 export function useLiveUpdates(): void {
   const { apiBaseUrl } = useServices().config;
-  const { auth, planUpdate } = useStores();
+  const { planUpdate } = useStores();
+  const callApi = useCallApi();
   const queryClient = useQueryClient();
   const session = useAppStore('auth', (state) => state.session);
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
@@ -35,19 +37,16 @@ export function useLiveUpdates(): void {
     const disconnect = connectLiveUpdates({
       apiBaseUrl,
       token: session?.token,
-      onTokenRejected: (token) =>
-        auth
-          .getState()
-          .expireToken(token)
-          .catch(() => undefined),
+      // The 401 of this call ends the session, and tells whether the account was deleted.
+      onTokenRejected: () =>
+        void callApi((client) => client.GET('/account')).catch(() => undefined),
       // The server replays nothing, so a new connection counts as a change.
       onMessage({ type }) {
-        if (type === 'ready' || type === 'listingChanged') {
-          scheduleListingsRefetch();
-        } else if (session && (type === 'authenticated' || type === 'requestChanged')) {
-          void queryClient.invalidateQueries({ queryKey: getRequestsKey(session.accountId) });
-        } else if (type === 'planPublished') {
+        if (type === 'ready' || type === 'listingChanged') scheduleListingsRefetch();
+        if (type === 'ready' || type === 'planPublished')
           void planUpdate.getState().checkForUpdate();
+        if (session && (type === 'authenticated' || type === 'requestChanged')) {
+          void queryClient.invalidateQueries({ queryKey: getRequestsKey(session.accountId) });
         }
       },
     });
@@ -56,5 +55,5 @@ export function useLiveUpdates(): void {
       clearTimeout(refetchTimer);
       disconnect();
     };
-  }, [apiBaseUrl, auth, planUpdate, queryClient, session, isOnline, isFocused]);
+  }, [apiBaseUrl, callApi, planUpdate, queryClient, session, isOnline, isFocused]);
 }

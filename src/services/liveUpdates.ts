@@ -9,7 +9,7 @@ interface LiveUpdateOptions {
   /** Adds the account's own events. It is sent in a message, never in the URL. */
   token: string | undefined;
   onMessage(message: ApiSchemas['ServerMessage']): void;
-  onTokenRejected(token: string): void;
+  onTokenRejected(): void;
 }
 
 /** Doubles with each failure. The jitter spreads out the clients of a restarted server. */
@@ -37,7 +37,7 @@ export function connectLiveUpdates(options: LiveUpdateOptions): () => void {
 
   function handleClose(event: CloseEvent): void {
     if (token && event.code === CLOSE_UNAUTHORIZED) {
-      onTokenRejected(token);
+      onTokenRejected();
       return;
     }
     retryTimer = setTimeout(openSocket, getRetryDelayMs(failureCount));

@@ -63,11 +63,15 @@ test('signs out on a 401 and keeps the wallet', async () => {
 });
 
 test('ignores the rejection of an earlier token', async () => {
-  const { auth, session } = await loadSignedInStore();
+  const { auth } = await loadSignedInStore();
+  const laterSession = await server.createSession();
+  await server.setFaults({ status: 401 });
 
-  await auth.getState().expireToken('earlier-token');
+  const call = auth.getState().callApi(getAccount);
+  await auth.getState().signIn(laterSession);
+  await expect(call).rejects.toMatchObject({ code: 'unauthorized' });
 
-  expect(auth.getState().session).toEqual(session);
+  expect(auth.getState().session).toEqual(laterSession);
 });
 
 test('revokes the token and releases the wallet at sign-out', async () => {
@@ -159,4 +163,14 @@ test('does not report a deletion that an expired token prevented', async () => {
 
   expect(auth.getState().signOutReason).toBe('expired');
   expect(wallet.forgetAccount).not.toHaveBeenCalled();
+});
+
+test('keeps the credits on the device when the account was deleted elsewhere', async () => {
+  const { auth, wallet, session } = await loadSignedInStore();
+  await server.send('DELETE', '/account', undefined, session.token);
+
+  await expect(auth.getState().callApi(getAccount)).rejects.toThrow('account_deleted');
+
+  expect(auth.getState()).toMatchObject({ session: null, signOutReason: 'deleted' });
+  expect(wallet.forgetAccount).toHaveBeenCalledTimes(1);
 });

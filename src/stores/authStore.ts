@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Services } from '../platform/services';
-import { type CallApi, createCallApi } from '../services/api/client';
-import { ConnectionError, hasErrorCode } from '../services/api/errors';
+import { type ApiRequest, type CallApi, createCallApi } from '../services/api/client';
+import { hasErrorCode, isTokenRejection } from '../services/api/errors';
 import {
   readStoredSession,
   serializeSession,
@@ -27,8 +27,6 @@ export interface AuthState extends StoredSession {
   /** Works offline. Rejects only if the device's storage fails. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
-  /** Ends the session of `token`, which the server has rejected. The wallet is kept. */
-  expireToken(token: string): Promise<void>;
   /** Tells the server of sign-outs that happened offline. Never rejects. */
   revokeTokens(): Promise<void>;
   /**
@@ -55,8 +53,6 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
   const { config, tokenStorage } = services;
   const writeMutex = new Mutex();
   const beforeSignOutTasks = new Set<() => Promise<unknown>>();
-  /** The token of a deletion whose response was lost or not stored. A 401 then means deleted. */
-  let unfinishedDeletionToken: string | undefined;
 
   const runBeforeSignOutTasks = () =>
     Promise.allSettled([...beforeSignOutTasks].map(async (task) => task()));
@@ -66,17 +62,30 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
       tokenStorage.write(serializeSession({ ...get(), ...changes }));
 
     /** For a token that is already void: if the write fails, the next start receives a 401. */
-    async function discardSession(signOutReason: SignOutReason): Promise<void> {
-      if (signOutReason === 'deleted') await wallet.getState().forgetAccount();
-      set({ session: null, signOutReason });
-      await writeChanges({}).catch(() => undefined);
+    function discardSession(token: string | undefined, signOutReason: SignOutReason) {
+      return writeMutex.runExclusive(async () => {
+        if (!token || get().session?.token !== token) return;
+        if (signOutReason === 'deleted') await wallet.getState().forgetAccount();
+        set({ session: null, signOutReason });
+        await writeChanges({}).catch(() => undefined);
+      });
+    }
+
+    async function callWithToken<Data>(token: string | undefined, request: ApiRequest<Data>) {
+      try {
+        return await createCallApi(config.apiBaseUrl, token)(request);
+      } catch (error) {
+        if (hasErrorCode(error, 'unauthorized')) await discardSession(token, 'expired');
+        if (hasErrorCode(error, 'account_deleted')) await discardSession(token, 'deleted');
+        throw error;
+      }
     }
 
     async function revokeToken(token: string): Promise<void> {
       try {
-        await createCallApi(config.apiBaseUrl, token)((client) => client.POST('/auth/sign-out'));
+        await callWithToken(token, (client) => client.POST('/auth/sign-out'));
       } catch (error) {
-        if (!hasErrorCode(error, 'unauthorized')) throw error;
+        if (!isTokenRejection(error)) throw error;
       }
       await writeMutex.runExclusive(() => {
         set({ tokensToRevoke: get().tokensToRevoke.filter((other) => other !== token) });
@@ -95,15 +104,7 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
           set(stored);
         }),
 
-      async callApi(request) {
-        const token = get().session?.token;
-        try {
-          return await createCallApi(config.apiBaseUrl, token)(request);
-        } catch (error) {
-          if (token && hasErrorCode(error, 'unauthorized')) await get().expireToken(token);
-          throw error;
-        }
-      },
+      callApi: (request) => callWithToken(get().session?.token, request),
 
       signIn: (session) =>
         writeMutex.runExclusive(async () => {
@@ -129,21 +130,13 @@ export function createAuthStore({ services, wallet }: AuthDependencies): AuthSto
         const token = get().session?.token;
         await runBeforeSignOutTasks();
         try {
-          await get().callApi((client) => client.DELETE('/account'));
+          await callWithToken(token, (client) => client.DELETE('/account'));
         } catch (error) {
-          if (get().signOutReason === 'deleted') return;
-          if (error instanceof ConnectionError) unfinishedDeletionToken = token;
-          throw error;
+          // The response to an earlier attempt was lost, or another device was first.
+          if (!hasErrorCode(error, 'account_deleted')) throw error;
         }
-        unfinishedDeletionToken = token;
-        await writeMutex.runExclusive(() => discardSession('deleted'));
+        await discardSession(token, 'deleted');
       },
-
-      expireToken: (token) =>
-        writeMutex.runExclusive(async () => {
-          if (get().session?.token !== token) return;
-          await discardSession(token === unfinishedDeletionToken ? 'deleted' : 'expired');
-        }),
 
       async revokeTokens() {
         await Promise.allSettled(get().tokensToRevoke.map(revokeToken));

@@ -170,7 +170,7 @@ describe('accounts', () => {
 
   test('an expired session keeps its follows, and another account does not get them', async () => {
     await device.followParcel(FIRST_ID);
-    await device.stores.auth.getState().expireToken(session.token);
+    await server.send('POST', '/auth/sign-out', undefined, session.token);
     await device.synchronize();
     expect(device.getFollowedIds()).toEqual([FIRST_ID]);
 

@@ -142,6 +142,16 @@ describe('one device', () => {
 });
 
 describe('two devices', () => {
+  test('a purchase made after another device deleted the account reaches the next account', async () => {
+    const [first, second] = await createDevicePair('credits_5');
+    await first.deleteAccount();
+    await second.sync();
+    await second.buy('credits_20');
+    await second.signIn();
+    expect(second.countCredits()).toBe(25);
+    expect((await second.readAccount()).credits).toBe(20);
+  });
+
   test('credits survive sign-in on a second device', async () => {
     const [, second] = await createDevicePair('credits_20');
     expect(second.countCredits()).toBe(20);

@@ -5,22 +5,14 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from pafta.auth.models import Account, Login
-from pafta.auth.service import find_login
+from pafta.auth.service import create_deleted_account_error, verify_token
 from pafta.dependencies import ServicesDep, SessionDep
-from pafta.errors import ApiError, ErrorCode
 
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def create_unauthorized_error() -> ApiError:
-    return ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is missing, expired or revoked")
-
-
 def require_login(bearer: BearerDep, session: SessionDep, services: ServicesDep) -> Login:
-    login = find_login(session, services.settings, bearer.credentials) if bearer else None
-    if login is None:
-        raise create_unauthorized_error()
-    return login
+    return verify_token(session, services.settings, bearer.credentials if bearer else "")
 
 
 LoginDep = Annotated[Login, Depends(require_login)]
@@ -30,7 +22,7 @@ def lock_account(login: LoginDep, session: SessionDep) -> Account:
     """Serialize the writes of one account, and order them against its deletion."""
     account = session.get(Account, login.account_id, with_for_update=True)
     if account is None:
-        raise create_unauthorized_error()
+        raise create_deleted_account_error()
     return account
 
 

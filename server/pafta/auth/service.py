@@ -10,6 +10,7 @@ from pafta.auth.codes import delete_address_rows
 from pafta.auth.models import Account, Login
 from pafta.clock import get_current_time
 from pafta.database import build_upsert
+from pafta.errors import ApiError, ErrorCode
 from pafta.settings import ApiSettings
 
 # The plan is amended about once a year, and a device receives alerts only while it is signed in.
@@ -39,18 +40,27 @@ def encode_token(settings: ApiSettings, login: Login) -> str:
     return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
-def find_login(session: Session, settings: ApiSettings, token: str) -> Login | None:
-    """Return the token's login, or None if the token is malformed, expired or revoked."""
+def create_deleted_account_error() -> ApiError:
+    return ApiError(ErrorCode.ACCOUNT_DELETED, "The bearer token's account was deleted")
+
+
+def verify_token(session: Session, settings: ApiSettings, token: str) -> Login:
+    """Return the token's login, or raise ApiError with status 401."""
     try:
         claims = jwt.decode(
             token,
             load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["exp", "jti"]},
+            options={"require": ["exp", "jti", "sub"]},
         )
-    except jwt.InvalidTokenError:
-        return None
-    return session.get(Login, UUID(claims["jti"]))
+    except jwt.InvalidTokenError as error:
+        message = "The bearer token is missing, malformed or expired"
+        raise ApiError(ErrorCode.UNAUTHORIZED, message) from error
+    if login := session.get(Login, UUID(claims["jti"])):
+        return login
+    if session.get(Account, UUID(claims["sub"])) is None:
+        raise create_deleted_account_error()
+    raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is revoked")
 
 
 def delete_account(session: Session, settings: ApiSettings, email: str) -> None:

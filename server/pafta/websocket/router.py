@@ -7,10 +7,10 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketExceptio
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 
-from pafta.auth.service import find_login
+from pafta.auth.service import verify_token
 from pafta.database import open_session
 from pafta.dependencies import Services, ServicesDep
-from pafta.errors import DATABASE_OUTAGE_ERRORS, ErrorCode
+from pafta.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
 from pafta.websocket.dependencies import EventHubDep
 from pafta.websocket.events import Event
 from pafta.websocket.schemas import AuthenticatedMessage, ClientMessage, ReadyMessage
@@ -60,14 +60,13 @@ class LiveConnection:
     def _verify_token(self) -> UUID:
         try:
             with open_session(self._services.engine) as session:
-                login = find_login(session, self._services.settings, self._token)
+                return verify_token(session, self._services.settings, self._token).account_id
         except DATABASE_OUTAGE_ERRORS as error:
             raise WebSocketException(
                 status.WS_1013_TRY_AGAIN_LATER, ErrorCode.DATABASE_UNAVAILABLE
             ) from error
-        if login is None:
-            raise WebSocketException(CLOSE_UNAUTHORIZED, ErrorCode.UNAUTHORIZED)
-        return login.account_id
+        except ApiError as error:
+            raise WebSocketException(CLOSE_UNAUTHORIZED, error.body.code) from error
 
 
 @router.websocket("/ws")

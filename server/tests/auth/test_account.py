@@ -67,7 +67,7 @@ def test_sign_out_revokes_only_that_devices_token(api, user):
 
     user.post("/auth/sign-out").raise_for_status()
 
-    assert user.get("/wallet").status_code == 401
+    assert get_error(user.get("/wallet")) == (401, "unauthorized")
     assert second_device.get("/wallet").status_code == 200
 
 
@@ -84,7 +84,8 @@ def test_deletion_revokes_the_tokens_of_all_devices(api, user):
 
     user.delete("/account").raise_for_status()
 
-    assert [device.get("/wallet").status_code for device in (user, second_device)] == [401, 401]
+    for device in (user, second_device):
+        assert get_error(device.get("/wallet")) == (401, "account_deleted")
 
 
 def test_deletion_leaves_only_anonymous_purchase_ids(api, user, session, publish_plan):

@@ -45,7 +45,7 @@ def test_reset_clears_data_and_faults(user):
 
     user.post("/dev/reset")
 
-    assert get_error(user.get("/wallet")) == (401, "unauthorized")
+    assert get_error(user.get("/wallet")) == (401, "account_deleted")
 
 
 def test_published_change_is_listed_as_a_push(user, packages):

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, ConnectionError, hasErrorCode } from '../../services/api/errors';
+import { ApiError, ConnectionError, isTokenRejection } from '../../services/api/errors';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { StateMessage } from './StateMessage';
@@ -71,7 +71,7 @@ export function NeedsConnectionNotice(props: RetryProps & { hasOutdatedData?: bo
 /** Says why an action failed. A 401 is left to the toast that reports the end of the session. */
 export function ApiFailureNotice({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
   const { t } = useTranslation();
-  if (!error || hasErrorCode(error, 'unauthorized')) return null;
+  if (!error || isTokenRejection(error)) return null;
   if (error instanceof ConnectionError) return <NeedsConnectionNotice onRetry={onRetry} />;
   return <Notice tone="danger" message={describeFailure(error, t)} />;
 }

@@ -36,3 +36,8 @@ export function convertErrorBody(body: unknown): ApiError | ConnectionError {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Whether `error` is a 401, after which the token is void. */
+export function isTokenRejection(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthorized') || hasErrorCode(error, 'account_deleted');
+}
