@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const locales = require('./assets/locales.json');
 const { version } = require('./package.json');
+const { withPlanBackupExclusion } = require('./plugins/withPlanBackupExclusion');
 
 const { env } = process;
 const BACKGROUND_COLOR = '#081120';
@@ -30,6 +31,12 @@ module.exports = {
     associatedDomains: [`applinks:${LINK_HOST}`],
     appStoreUrl: env.PAFTA_APP_STORE_URL,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Save Image in the card's share sheet needs this key.
+      NSPhotoLibraryAddUsageDescription: locales.en.ios.NSPhotoLibraryAddUsageDescription,
+      // App Store Connect requires a key for each linked API; react-native-share links this one.
+      NSPhotoLibraryUsageDescription: 'Pafta does not read your photos.',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -70,12 +77,14 @@ module.exports = {
         locationWhenInUsePermission: locales.en.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // `false` leaves Core Motion linked without its key, which App Store Connect rejects.
+        motionUsagePermission: 'Pafta does not read your motion activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: resolveAsset('images/notification.png'), color: '#2563eb' }],
     'expo-background-task',
+    withPlanBackupExclusion,
     [
       'react-native-maps',
       {

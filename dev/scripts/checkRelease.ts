@@ -9,6 +9,24 @@ import { REPOSITORY_ROOT } from './python';
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_PATH = /^\/?(dev|e2e|bench|src\/testing)\//;
+const PREBUILD_INPUTS = [
+  'package.json',
+  'app.config.js',
+  'plugins',
+  'assets/images',
+  'assets/locales.json',
+];
+/** Without one of these, the app crashes or a store refuses it. No test of the bundle shows that. */
+const REQUIRED_NATIVE_SETTINGS = {
+  'ios/Pafta/Info.plist': [
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ],
+  'ios/Pafta/AppDelegate.swift': ['GMSServices.provideAPIKey', 'isExcludedFromBackup'],
+  'android/app/src/main/AndroidManifest.xml': ['com.google.android.geo.API_KEY'],
+};
 
 function runExpo(directory: string, ...expoArguments: string[]): void {
   execFileSync('expo', expoArguments, {
@@ -51,11 +69,16 @@ function checkBundles(exportDirectory: string): void {
 
 /** Runs the config plugins on a copy, since prebuild edits package.json. */
 function checkPrebuild(copyDirectory: string): void {
-  for (const name of ['package.json', 'app.config.js', 'assets/images', 'assets/locales.json']) {
+  for (const name of PREBUILD_INPUTS) {
     cpSync(path.join(REPOSITORY_ROOT, name), path.join(copyDirectory, name), { recursive: true });
   }
   symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(copyDirectory, 'node_modules'));
   runExpo(copyDirectory, 'prebuild', '--no-install');
+  for (const [filePath, settings] of Object.entries(REQUIRED_NATIVE_SETTINGS)) {
+    const text = readFileSync(path.join(copyDirectory, filePath), 'utf8');
+    for (const setting of settings)
+      assert.ok(text.includes(setting), `${filePath} lacks ${setting}`);
+  }
   console.log('expo prebuild generated both native projects');
 }
 

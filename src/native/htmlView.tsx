@@ -15,7 +15,7 @@ export function NativeHtmlView({ html, label }: HtmlViewProps) {
   return (
     <WebView
       key={restartCount}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
-import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { colors, surfaces } from '../theme/colors';
 import { floatingShadow, radii, sizes, spacing } from '../theme/metrics';
 import type { TabParams } from './routes';
@@ -19,7 +19,7 @@ const TABS = {
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  if (useIsKeyboardOpen()) return null;
+  if (useKeyboardHeight() > 0) return null;
   return (
     <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.medium) }]}>
       {state.routes.map((route, index) => {

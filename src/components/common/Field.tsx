@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
 
 import { isRightToLeft } from '../../domain/language';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../stores/storesContext';
 import { colors } from '../../theme/colors';
 import { radii, sizes } from '../../theme/metrics';
@@ -20,12 +21,13 @@ export interface FieldProps {
 
 /** A label above a control, and its error below. */
 export function Field({ label, error, hint, style, children }: FieldProps) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label">{label}</AppText>
       {children}
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+        <AppText role="alert" variant="caption" tone="danger">
           {error}
         </AppText>
       )}

@@ -4,11 +4,13 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { surfaces } from '../../theme/colors';
 import { durations, sheetEdge, spacing } from '../../theme/metrics';
 import { SurfaceContext } from '../../theme/surfaceContext';
@@ -37,6 +39,9 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // An edge-to-edge Android window does not shrink for the keyboard.
+  const paddingBottom = insets.bottom + spacing.page + useKeyboardHeight();
+  const navigation = useContext(NavigationContext);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -51,11 +56,19 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
     return () => subscription.remove();
   }, [onClose]);
 
+  // The sheet lies above the navigator, so it would cover a screen that a link or an alert opens.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
+  // An unmounted modal slides out and only then reports, when another sheet may be open.
+  const handleDismiss = () => {
+    if (modalRef.current) onClose();
+  };
+
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       stackBehavior="push"
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
@@ -69,10 +82,9 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
       <SurfaceContext value="chrome">
         <BottomSheetScrollView
           stickyHeaderIndices={[0]}
-          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.page }}
+          contentContainerStyle={{ paddingBottom }}
         >
           <View>
             <View style={styles.header}>
