@@ -2,72 +2,57 @@ import { Color, DirectionalLight, MathUtils, Vector3 } from 'three';
 
 import type { SunPosition } from '../../src/domain/scene/sun';
 import type { CameraPose } from '../core/cameraRig';
+import { getPairs } from '../core/path';
 import { REFLECTED_LAYER } from '../core/scenery';
 import { uniforms } from '../materials/uniforms';
 
 type Rgb = [number, number, number];
 
-const COLOR_NAMES = [
-  'lightColor',
-  'ambientColor',
-  'zenithColor',
-  'horizonColor',
-  'sunGlowColor',
-] as const;
+const KEYFRAME_ALTITUDES_DEGREES = [-16, -8, -2, 2, 9, 28];
 
-type Keyframe = { altitudeDegrees: number } & Record<(typeof COLOR_NAMES)[number], Rgb>;
-
-/** The light by the sun's altitude. Direct light is zero where the moon takes over. */
-const KEYFRAMES: Keyframe[] = [
-  {
-    altitudeDegrees: -16,
-    lightColor: [0.07, 0.1, 0.18],
-    ambientColor: [0.055, 0.08, 0.16],
-    zenithColor: [0.006, 0.012, 0.042],
-    horizonColor: [0.04, 0.052, 0.11],
-    sunGlowColor: [0, 0, 0],
-  },
-  {
-    altitudeDegrees: -8,
-    lightColor: [0.04, 0.055, 0.1],
-    ambientColor: [0.07, 0.095, 0.2],
-    zenithColor: [0.008, 0.018, 0.07],
-    horizonColor: [0.05, 0.068, 0.16],
-    sunGlowColor: [0.13, 0.045, 0.035],
-  },
-  {
-    altitudeDegrees: -2,
-    lightColor: [0, 0, 0],
-    ambientColor: [0.22, 0.22, 0.36],
-    zenithColor: [0.04, 0.075, 0.23],
-    horizonColor: [0.26, 0.2, 0.3],
-    sunGlowColor: [0.95, 0.26, 0.04],
-  },
-  {
-    altitudeDegrees: 2,
-    lightColor: [2.6, 0.95, 0.3],
-    ambientColor: [0.34, 0.33, 0.46],
-    zenithColor: [0.08, 0.15, 0.38],
-    horizonColor: [0.5, 0.37, 0.38],
-    sunGlowColor: [1.4, 0.42, 0.04],
-  },
-  {
-    altitudeDegrees: 9,
-    lightColor: [3.6, 2.0, 0.8],
-    ambientColor: [0.46, 0.5, 0.6],
-    zenithColor: [0.09, 0.27, 0.66],
-    horizonColor: [0.8, 0.62, 0.5],
-    sunGlowColor: [1.1, 0.5, 0.08],
-  },
-  {
-    altitudeDegrees: 28,
-    lightColor: [2.05, 1.8, 1.42],
-    ambientColor: [0.3, 0.39, 0.56],
-    zenithColor: [0.07, 0.24, 0.8],
-    horizonColor: [0.5, 0.7, 1.02],
-    sunGlowColor: [0.3, 0.24, 0.14],
-  },
-];
+/** Each uniform's colour at those altitudes. Direct light is zero where the moon takes over. */
+const KEYFRAMES = {
+  lightColor: [
+    [0.07, 0.1, 0.18],
+    [0.04, 0.055, 0.1],
+    [0, 0, 0],
+    [2.6, 0.95, 0.3],
+    [3.6, 2.0, 0.8],
+    [2.05, 1.8, 1.42],
+  ],
+  ambientColor: [
+    [0.055, 0.08, 0.16],
+    [0.07, 0.095, 0.2],
+    [0.22, 0.22, 0.36],
+    [0.34, 0.33, 0.46],
+    [0.46, 0.5, 0.6],
+    [0.3, 0.39, 0.56],
+  ],
+  zenithColor: [
+    [0.006, 0.012, 0.042],
+    [0.008, 0.018, 0.07],
+    [0.04, 0.075, 0.23],
+    [0.08, 0.15, 0.38],
+    [0.09, 0.27, 0.66],
+    [0.07, 0.24, 0.8],
+  ],
+  horizonColor: [
+    [0.04, 0.052, 0.11],
+    [0.044, 0.06, 0.14],
+    [0.26, 0.2, 0.3],
+    [0.5, 0.37, 0.38],
+    [0.8, 0.62, 0.5],
+    [0.5, 0.7, 1.02],
+  ],
+  sunGlowColor: [
+    [0, 0, 0],
+    [0.055, 0.02, 0.018],
+    [0.95, 0.26, 0.04],
+    [1.4, 0.42, 0.04],
+    [1.1, 0.5, 0.08],
+    [0.3, 0.24, 0.14],
+  ],
+} satisfies Record<string, Rgb[]>;
 
 const MOON_TAKEOVER_DEGREES = -2;
 /** The moon is decorative: it keeps one position in the south-west. */
@@ -86,14 +71,15 @@ function getDirection({ azimuthDegrees, altitudeDegrees }: SunPosition): Vector3
 }
 
 function applyKeyframes(altitudeDegrees: number): void {
-  KEYFRAMES.forEach((keyframe, index) => {
-    const previousDegrees = KEYFRAMES[index - 1]?.altitudeDegrees;
-    const weight =
-      previousDegrees === undefined
-        ? 1
-        : MathUtils.smoothstep(altitudeDegrees, previousDegrees, keyframe.altitudeDegrees);
-    for (const name of COLOR_NAMES) uniforms[name].value.lerp(new Color(...keyframe[name]), weight);
-  });
+  const progress = getPairs(KEYFRAME_ALTITUDES_DEGREES).map(([lowDegrees, highDegrees]) =>
+    MathUtils.smoothstep(altitudeDegrees, lowDegrees, highDegrees),
+  );
+  for (const name of Object.keys(KEYFRAMES) as (keyof typeof KEYFRAMES)[]) {
+    // The first keyframe applies in full, and each later one as far as the sun has risen towards it.
+    KEYFRAMES[name].forEach((rgb, index) =>
+      uniforms[name].value.lerp(new Color(...rgb), progress[index - 1] ?? 1),
+    );
+  }
 }
 
 /** Sets the light and sky uniforms from the sun's position, and owns the shadow map. */

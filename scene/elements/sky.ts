@@ -17,16 +17,19 @@ const skyMaterial = createMaterial({
       vec2 cell = floor(grid);
       vec2 center = 0.2 + 0.6 * vec2(getHash(cell + 17.0), getHash(cell + 43.0));
       float brightness = 0.6 * pow(getHash(cell), 30.0);
-      return brightness * smoothstep(0.13, 0.0, distance(fract(grid), center));
+      return brightness * getFalloff(0.0, 0.13, distance(fract(grid), center));
     }
 
     vec3 addClouds(vec3 color, vec3 direction) {
       vec2 point = direction.xz / (max(direction.y, 0.0) + 0.12) + 0.004 * time;
       float density = 0.75 * getNoise(point, 13.0) + 0.25 * getNoise(point, 3.1);
-      float litSide = saturate(0.55 + 5.0 * (density - getNoise(point + 0.2 * sunDirection.xz, 13.0)));
+      float litSide = saturate(0.55
+        + 5.0 * (density - getNoise(point + 0.2 * sunDirection.xz, 13.0)));
       float towardsSun = dot(direction, sunDirection) * 0.5 + 0.5;
-      vec3 cloud = 0.85 * horizonColor + litSide * (0.24 * lightColor * (1.0 - 0.8 * night) + 0.7 * sunGlowColor * pow2(towardsSun));
-      return mix(color, cloud, 0.85 * smoothstep(0.53, 0.72, density) * smoothstep(0.02, 0.14, direction.y));
+      vec3 cloud = 0.85 * horizonColor + litSide
+        * (0.24 * lightColor * (1.0 - 0.8 * night) + 0.7 * sunGlowColor * pow2(towardsSun));
+      return mix(color, cloud,
+        0.85 * smoothstep(0.53, 0.72, density) * smoothstep(0.02, 0.14, direction.y));
     }
 
     void main() {
@@ -36,9 +39,10 @@ const skyMaterial = createMaterial({
       color += pow4(night) * getStars(direction) * smoothstep(0.04, 0.2, direction.y);
       float sunAngle = distance(direction, sunDirection);
       color += sunGlowColor * exp(-sunAngle * 14.0) * (1.0 - night);
-      color += vec3(14.0, 9.0, 5.0) * smoothstep(0.019, 0.015, sunAngle);
+      color += vec3(14.0, 9.0, 5.0) * getFalloff(0.015, 0.019, sunAngle);
       float moonAngle = distance(direction, lightDirection);
-      color += pow4(night) * vec3(0.8, 0.88, 1.0) * (2.0 * smoothstep(0.016, 0.014, moonAngle) + 0.1 * exp(-moonAngle * 16.0));
+      color += pow4(night) * vec3(0.8, 0.88, 1.0)
+        * (2.0 * getFalloff(0.014, 0.016, moonAngle) + 0.1 * exp(-moonAngle * 16.0));
       color = addClouds(color, direction);
 
       // Two ranges of hills rise from the haze on the horizon.
@@ -46,10 +50,12 @@ const skyMaterial = createMaterial({
       for (int range = 0; range < 2; range++) {
         float relief = textureLod(noiseMap, bearing * 0.55 + 0.37 * float(range), 0.0).b;
         float ridge = (0.06 - 0.025 * float(range)) * (0.12 + pow2(relief));
-        vec3 hill = haze * mix(vec3(1.0), vec3(0.66, 0.72, 0.8), (0.6 + 0.4 * float(range)) * smoothstep(0.0, 0.026, direction.y));
-        color = mix(color, hill, smoothstep(0.001, -0.001, direction.y - ridge));
+        vec3 hill = haze * mix(vec3(1.0), vec3(0.66, 0.72, 0.8),
+          (0.6 + 0.4 * float(range)) * smoothstep(0.0, 0.026, direction.y));
+        color = mix(color, hill, getFalloff(-0.001, 0.001, direction.y - ridge));
       }
-      gl_FragColor = vec4(toDisplayColor(direction.y < 0.0 ? haze : mix(color, haze, flightHaze)), 1.0);
+      gl_FragColor = vec4(toDisplayColor(direction.y < 0.0 ? haze : mix(color, haze, flightHaze)),
+        1.0);
     }
   `,
 });

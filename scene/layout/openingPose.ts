@@ -89,12 +89,12 @@ function getBridgePose(bridge: BridgeLayout): CameraPose {
   // Perspective enlarges the nearer tower, so the target moves towards it.
   const shiftM = -0.1 * (end - start) * Math.sin(headingRadians - bridge.angleRadians);
   const center = bridge.path.getPoint(bridge.halfLengthM + (start + end) / 2 + shiftM);
-  const isPortrait = innerHeight > innerWidth;
+  const distanceRatio = MathUtils.clamp((0.72 * innerHeight) / innerWidth, 1.15, 1.6);
   return {
     target: new Vector3(...liftPoint(center, 50)),
-    distanceM: MathUtils.clamp((isPortrait ? 1.42 : 1.15) * (end - start), 300, 1000),
+    distanceM: MathUtils.clamp(distanceRatio * (end - start), 300, 1000),
     // An oblique view fits the whole span on a narrow screen.
-    headingRadians: headingRadians + (isPortrait ? 0.6 : 0.9),
+    headingRadians: headingRadians + 0.6,
     pitchRadians: 0.13,
   };
 }

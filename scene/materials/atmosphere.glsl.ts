@@ -32,6 +32,11 @@ export const ATMOSPHERE_GLSL = /* glsl */ `
     return texture2D(noiseMap, point / period).b;
   }
 
+  // 1 below "low" and 0 above "high". smoothstep is undefined for descending edges.
+  float getFalloff(float low, float high, float x) {
+    return 1.0 - smoothstep(low, high, x);
+  }
+
   // The share of a pixel, "footprint" wide, in which fract(x) lies between "low" and "high".
   float getStripe(float x, float footprint, float low, float high) {
     vec2 ends = x + vec2(-0.5, 0.5) * max(footprint, 0.001);
@@ -42,7 +47,8 @@ export const ATMOSPHERE_GLSL = /* glsl */ `
   vec3 getSkyColor(vec3 direction) {
     float height = max(direction.y, 0.0);
     float towardsSun = dot(direction, sunDirection) * 0.5 + 0.5;
-    float glow = pow2(pow4(towardsSun)) * exp(-height * 4.5) + 0.22 * towardsSun * exp(-height * 9.0);
+    float glow = pow2(pow4(towardsSun)) * exp(-height * 4.5)
+      + 0.22 * towardsSun * exp(-height * 9.0);
     return mix(zenithColor, horizonColor, exp(-height * 7.5)) + sunGlowColor * glow;
   }
 

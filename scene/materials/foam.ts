@@ -30,7 +30,7 @@ export const foamMaterial = createMaterial({
         shallows = 0.5 * pow2(nearness);
       } else {
         float behind = vSurface.x;
-        float fade = smoothstep(${WAKE_LENGTH_RATIO.toFixed(1)}, 0.5, behind);
+        float fade = getFalloff(0.5, ${WAKE_LENGTH_RATIO.toFixed(1)}, behind);
         float armOffset = 1.1 * sqrt(saturate(behind * 6.0)) + 1.25 * behind;
         float arms = exp(-pow2((across - armOffset) / (0.16 + 0.2 * behind)));
         float wash = smoothstep(0.85, 1.0, behind) * exp(-pow2(across / (0.45 + 0.35 * behind)));
@@ -39,7 +39,8 @@ export const foamMaterial = createMaterial({
       }
       foam = smoothstep(0.2, 0.95, foam * (0.3 + 1.4 * bubbles));
       vec3 up = vec3(0.0, 1.0, 0.0);
-      vec3 albedo = mix(vec3(0.04, 0.27, 0.29), vec3(0.8), foam / max(foam + shallows * (1.0 - foam), 0.001));
+      vec3 albedo = mix(vec3(0.04, 0.27, 0.29), vec3(0.8),
+        foam / max(foam + shallows * (1.0 - foam), 0.001));
       vec3 color = albedo * getIrradiance(up, getSunlight(vPosition, up), 1.0, 0.04);
       gl_FragColor = vec4(finishColor(color), max(0.9 * foam, shallows));
     }

@@ -54,7 +54,8 @@ const fragmentShader = /* glsl */ `
     float mottle = getNoise(point, 130.0);
     float grain = getNoise(point, 11.0);
     vec2 groundLight = getGroundLight(vPosition);
-    vec3 grass = mix(vec3(0.04, 0.105, 0.028), vec3(0.145, 0.205, 0.06), mottle) * (0.8 + 0.4 * grain);
+    vec3 grass = mix(vec3(0.04, 0.105, 0.028), vec3(0.145, 0.205, 0.06), mottle)
+      * (0.8 + 0.4 * grain);
     vec3 asphalt = vec3(0.07, 0.073, 0.08) * (0.75 + 0.35 * mottle + 0.15 * grain);
 
     vec3 albedo = vColor * (0.86 + 0.14 * mottle + 0.14 * grain);
@@ -70,7 +71,8 @@ const fragmentShader = /* glsl */ `
       albedo = mix(PAVEMENT_COLOR, albedo * 0.55, 0.8 * zoningLayer);
     } else if (pattern == TILES) {
       vec2 tile = vSurface.xy / 2.4;
-      albedo *= 0.75 + 0.25 * getStripe(tile.x, footprint.x / 2.4, 0.04, 0.96) * getStripe(tile.y, footprint.y / 2.4, 0.04, 0.96);
+      albedo *= 0.75 + 0.25 * getStripe(tile.x, footprint.x / 2.4, 0.04, 0.96)
+        * getStripe(tile.y, footprint.y / 2.4, 0.04, 0.96);
     } else if (pattern >= ASPHALT && pattern <= CROSSING) {
       float marking = pattern == ASPHALT ? 0.0
         : pattern == CROSSING ? getStripe(vSurface.y, footprint.y, 0.25, 0.75)
@@ -79,21 +81,25 @@ const fragmentShader = /* glsl */ `
       if (pattern != BRIDGE_LANES) albedo = mix(PAVEMENT_COLOR * 0.8, albedo, roadLayer);
     } else if (pattern == RAILWAY) {
       albedo *= 1.0 - 0.4 * getStripe(vSurface.x, footprint.x, 0.0, 0.4);
-      albedo = mix(albedo, vec3(0.5), getStripe(abs(vSurface.y) / 4.0, footprint.y / 4.0, 0.16, 0.2));
+      albedo = mix(albedo, vec3(0.5),
+        getStripe(abs(vSurface.y) / 4.0, footprint.y / 4.0, 0.16, 0.2));
     } else if (pattern == ROCKS) {
       albedo *= 0.2 + 1.6 * grain;
     }
     if (pattern == BRIDGE_LANES) {
-      groundLight = vec2(0.0, 0.55 - 0.3 * cos(PI2 * vSurface.x / ${DECK_LAMP_SPACING_M.toFixed(1)}));
+      groundLight = vec2(0.0, 0.55 - 0.3
+        * cos(PI2 * vSurface.x / ${DECK_LAMP_SPACING_M.toFixed(1)}));
     }
-    float outside = pattern == COUNTRYSIDE ? 1.0 : smoothstep(0.9 * SITE_RADIUS, SITE_RADIUS, length(point));
+    float outside = pattern == COUNTRYSIDE ? 1.0
+      : smoothstep(0.9 * SITE_RADIUS, SITE_RADIUS, length(point));
     albedo = mix(albedo, getFieldColor(point, patches) * (0.8 + 0.4 * mottle), outside);
 
     vec3 up = vec3(0.0, 1.0, 0.0);
     float sunlight = getSunlight(vPosition, up) * (1.0 - 0.3 * groundLight.r);
     vec3 color = albedo * getIrradiance(up, sunlight, 1.0 - 0.7 * groundLight.r, 0.0);
     // Lamps light dark asphalt and pale paving more evenly than their albedos suggest.
-    color += mix(albedo, vec3(0.16), 0.45) * LAMP_COLOR * night * (2.6 * pow2(groundLight.g) + 0.015);
+    color += mix(albedo, vec3(0.16), 0.45) * LAMP_COLOR * night
+      * (2.6 * pow2(groundLight.g) + 0.015);
     if (pattern == LUMINOUS) color += 0.3 * albedo * night;
     gl_FragColor = vec4(finishColor(color), 1.0);
   }

@@ -12,7 +12,7 @@ export const LIGHTING_GLSL = /* glsl */ `
     DirectionalLightShadow shadow = directionalLightShadows[0];
     vec3 biased = position + normal * shadow.shadowNormalBias;
     vec4 coordinates = directionalShadowMatrix[0] * vec4(biased, 1.0);
-    vec2 border = smoothstep(0.5, 0.42, abs(coordinates.xy - 0.5));
+    vec2 border = 1.0 - smoothstep(0.42, 0.5, abs(coordinates.xy - 0.5));
     return getShadow(
       directionalShadowMap[0], shadow.shadowMapSize, border.x * border.y,
       shadow.shadowBias, shadow.shadowRadius, coordinates

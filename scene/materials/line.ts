@@ -2,7 +2,7 @@ import { createMaterial } from './createMaterial';
 
 /** The parameter is the line's width: in metres for a cable, in pixels for an outline. */
 export const LinePattern = {
-  /** Pale steel by day, and lit in the vertex colour at night. */
+  /** Grey steel by day, and lit in the vertex colour at night. */
   cable: 0,
   outline: 1,
 } as const;
@@ -35,7 +35,9 @@ const fragmentShader = /* glsl */ `
       gl_FragColor = vec4(pow(vColor, vec3(1.0 / 2.2)), 1.0) * opacity;
       return;
     }
-    vec4 steel = vec4(finishColor(0.75 * (ambientColor + 0.5 * lightColor)), 1.0) * vCoverage;
+    // Thin stays are dark, to stand out against the sky; main cables are painted white.
+    float albedo = vSurface.w > 1.0 ? 0.75 : 0.13;
+    vec4 steel = vec4(finishColor(albedo * (ambientColor + 0.5 * lightColor)), 1.0) * vCoverage;
     float core = exp(-pow2(vSurface.y * 4.0));
     float halo = 0.3 * pow2(1.0 - abs(vSurface.y));
     float pulse = 0.8 + 0.2 * sin(vPosition.y * 0.05 - time * 1.1);

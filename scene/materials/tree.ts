@@ -66,7 +66,8 @@ const options = {
       vec3 offset = vec3(surface.xy * surface.w, 0.0) * mat3(viewMatrix);
       vPosition += offset;
       gl_Position = projectionMatrix * viewMatrix * vec4(vPosition, 1.0);
-      vSurface.xy = (surface.xy * 0.5 + 0.5 + vec2(surface.z, 0.0)) / vec2(${CROWN_EXTENTS.length}.0, 1.0);
+      vSurface.xy = (surface.xy * 0.5 + 0.5 + vec2(surface.z, 0.0))
+        / vec2(${CROWN_EXTENTS.length}.0, 1.0);
     }
   `,
 };
@@ -83,12 +84,15 @@ export const treeMaterial = createMaterial({
       if (foliage.a < 0.2) discard;
       vec3 leaf = foliage.rgb / foliage.a;
       vec2 slope = leaf.rg * 2.0 - 1.0;
-      vec3 normal = normalize(vec3(slope, sqrt(saturate(1.0 - dot(slope, slope)))) * mat3(viewMatrix));
+      vec3 normal = normalize(vec3(slope, sqrt(saturate(1.0 - dot(slope, slope))))
+        * mat3(viewMatrix));
       // Samples the shadow on the sunny side of the crown, which its own quad cannot shade.
       float sunlight = getSunlight(vPosition + lightDirection * vSurface.w, lightDirection);
       float lampLight = 1.3 * getGroundLight(vPosition).g * (0.7 - 0.5 * normal.y);
-      vec3 irradiance = getIrradiance(normal, 0.85 * sunlight, 1.0, lampLight) + 0.1 * lightColor * sunlight;
-      gl_FragColor = vec4(finishColor(vColor * 2.6 * pow2(leaf.b) * irradiance), smoothstep(0.2, 0.6, foliage.a));
+      vec3 irradiance = getIrradiance(normal, 0.85 * sunlight, 1.0, lampLight)
+        + 0.1 * lightColor * sunlight;
+      gl_FragColor = vec4(finishColor(vColor * 2.6 * pow2(leaf.b) * irradiance),
+        smoothstep(0.2, 0.6, foliage.a));
     }
   `,
 });

@@ -39,14 +39,18 @@ export const waterMaterial = createMaterial({
 
       float sunlight = getSunlight(vPosition, vec3(0.0, 1.0, 0.0));
       float fresnel = 0.04 + 0.62 * pow(saturate(1.0 + dot(view, normal)), 4.5);
-      vec3 depthColor = mix(vec3(0.004, 0.04, 0.085), vec3(0.007, 0.072, 0.115), saturate(0.5 + 2.0 * slope.y));
+      vec3 depthColor = mix(vec3(0.004, 0.04, 0.085), vec3(0.007, 0.072, 0.115),
+        saturate(0.5 + 2.0 * slope.y));
       vec3 color = depthColor * getIrradiance(normal, 0.4 + 0.6 * sunlight, 1.0, 0.0);
       color = mix(color, getSkyColor(normalize(mirrored + vec3(0.0, 0.08, 0.0))), fresnel);
       float alignment = max(dot(mirrored, lightDirection), 0.0);
       // Facets too small to draw, and steeper than the waves, flash around the sun's reflection.
-      vec2 facet = slope + 1.1 * getWaveSlope(point, vec2(41.0, 59.0), vec2(0.7, -1.3)) + 0.6 * ripple;
-      float facetAlignment = dot(normalize(vec3(facet.x, 1.0, facet.y)), normalize(lightDirection - view));
-      float glitter = 3.0 * pow(max(facetAlignment, 0.0), 1400.0) + 1.5 * pow(alignment, 400.0) + 0.1 * pow(alignment, 24.0);
+      vec2 facet = slope + 1.1 * getWaveSlope(point, vec2(41.0, 59.0), vec2(0.7, -1.3))
+        + 0.6 * ripple;
+      float facetAlignment = dot(normalize(vec3(facet.x, 1.0, facet.y)),
+        normalize(lightDirection - view));
+      float glitter = 3.0 * pow(max(facetAlignment, 0.0), 1400.0) + 1.5 * pow(alignment, 400.0)
+        + 0.1 * pow(alignment, 24.0);
       color += lightColor * sunlight * glitter;
 
       // The reflection is already in display colours, with premultiplied alpha.

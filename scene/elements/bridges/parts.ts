@@ -58,7 +58,7 @@ export class BridgeParts {
   }
 }
 
-/** Returns how far stays can reach from the pier at `x`: to midspan, or most of the way to the abutment. */
+/** Returns the reach of the stays at `x`: to midspan, or most of the way to the abutment. */
 export function getStayReach({ span, halfLengthM }: BridgeLayout, x: number): number {
   return Math.min((span[1] - span[0]) / 2, 0.85 * (halfLengthM - Math.abs(x)));
 }
