@@ -1,4 +1,4 @@
-import { buildParcelStack } from './parcelStack';
+import { buildParcelStack, removeLockedScreens } from './parcelStack';
 
 const oldParcelId = 'baklali-142-7';
 
@@ -32,4 +32,23 @@ test('Home is the tab beneath a parcel', () => {
 test('a locked Result is not put beneath 3D', () => {
   const stack = buildParcelStack([{ name: 'Tabs' }], { oldParcelId, destination: 'Scene' }, false);
   expect(stack.map((route) => route.name)).toEqual(['Tabs', 'Scene']);
+});
+
+test.each([
+  ['Tabs Result', 'Tabs Preview'],
+  ['Tabs Result Map', 'Tabs Preview'],
+  ['Tabs Result Map Scene', 'Tabs Scene'],
+  ['Tabs Scene Map', 'Tabs Scene Preview'],
+  ['Tabs Result ReportAuthor', 'Tabs ReportAuthor'],
+])('with only the 3D window open, %s becomes %s', (current, expected) => {
+  const routes = current.split(' ').map(createRoute);
+  const stack = removeLockedScreens(routes, ({ destination }) => destination === 'Scene');
+  expect(stack.map((route) => route.name)).toEqual(expected.split(' '));
+});
+
+test.each(['Compare', 'Report'])('%s closes when one of its parcels is locked', (name) => {
+  const params = { oldParcelIds: ['boyalik-207-4', oldParcelId] };
+  const routes = [{ name: 'UnlockedParcels' }, { name, params }];
+  const stack = removeLockedScreens(routes, (target) => target.oldParcelId === oldParcelId);
+  expect(stack).toEqual([{ name: 'UnlockedParcels' }]);
 });

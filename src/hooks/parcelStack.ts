@@ -1,4 +1,5 @@
 import type { UnlockTarget } from '../domain/wallet/unlocking';
+import type { RootStackParams } from '../navigation/routes';
 
 interface StackRoute {
   key?: string;
@@ -41,4 +42,39 @@ export function buildParcelStack(
   if (isResultUnlocked && !hasResult) stack.push({ name: 'Result', params: { oldParcelId } });
   if (destination === 'Scene') stack.push({ name: 'Scene', params: { oldParcelId } });
   return stack;
+}
+
+/** Returns what must be unlocked for `route` to be shown. */
+function listPaidTargets({ name, params }: StackRoute): UnlockTarget[] {
+  switch (name) {
+    case 'Result':
+    case 'Map':
+    case 'ShareCard':
+    case 'Scene': {
+      const { oldParcelId } = params as RootStackParams[typeof name];
+      return [{ oldParcelId, destination: name === 'Scene' ? 'Scene' : 'Result' }];
+    }
+    case 'Report':
+    case 'Compare': {
+      const { oldParcelIds } = params as RootStackParams[typeof name];
+      return oldParcelIds.map((oldParcelId) => ({ oldParcelId, destination: 'Result' }));
+    }
+    default:
+      return [];
+  }
+}
+
+/**
+ * Returns the stack without the screens that show a locked parcel, or `routes` itself if there is
+ * none. Preview replaces a top screen that shows one parcel.
+ */
+export function removeLockedScreens(
+  routes: StackRoute[],
+  isUnlocked: (target: UnlockTarget) => boolean,
+): StackRoute[] {
+  const stack = routes.filter((route) => listPaidTargets(route).every(isUnlocked));
+  if (stack.length === routes.length) return routes;
+  const [target, ...otherTargets] = routes.slice(-1).flatMap(listPaidTargets);
+  const opensPreview = target && !isUnlocked(target) && otherTargets.length === 0;
+  return opensPreview ? [...stack, { name: 'Preview', params: target }] : stack;
 }

@@ -37,8 +37,8 @@ export function useOpenAlert(): (alert: Alert) => Promise<void> {
       await wallet.getState().unlockFromAlert(oldParcelId, planVersion);
       await openParcel({ oldParcelId, destination: 'Result', asksFirst: true });
     } else {
-      // There is nothing to unlock: Result explains that the parcel has left the plan.
-      navigation.navigate('Result', { oldParcelId });
+      // There is nothing to unlock: Preview explains that the parcel has left the plan.
+      navigation.navigate('Preview', { oldParcelId, destination: 'Result' });
       await follows.getState().markChangeSeen(oldParcelId);
     }
   }
