@@ -1,6 +1,7 @@
 import { getSimilarRanges, requestFormSchema } from './requestForm';
 
 const VALID_INPUT = {
+  id: 'request-1',
   purpose: 'invest',
   timing: 'now',
   budget: { min: '₺1.500.000', max: '2 000 000' },
@@ -16,6 +17,7 @@ function listProblems(changes) {
 
 test('converts the typed text to the values of the API', () => {
   expect(requestFormSchema.parse(VALID_INPUT)).toEqual({
+    id: 'request-1',
     purpose: 'invest',
     timing: 'now',
     budget: { min: 1_500_000, max: 2_000_000 },

@@ -65,6 +65,8 @@ const phoneSchema = z
   );
 
 export const requestFormSchema = z.object({
+  /** The same in every attempt to send one form, so that a retry creates no second request. */
+  id: z.string(),
   purpose: z.enum(PURPOSES, describeIssue('choiceMissing')),
   timing: z.enum(TIMINGS, describeIssue('choiceMissing')),
   budget: createRangeSchema(MAX_BUDGET_TRY),

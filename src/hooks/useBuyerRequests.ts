@@ -5,8 +5,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RequestFormValues } from '../domain/requestForm';
@@ -30,7 +28,6 @@ export function useMyRequests(): UseQueryResult<BuyerRequest[]> {
   });
 }
 
-/** Sends the request of one form. Every attempt has the same id, so a retry creates no second. */
 export function useSendRequest(
   listingId: number | undefined,
 ): UseMutationResult<BuyerRequest, Error, RequestFormValues> {
@@ -39,13 +36,11 @@ export function useSendRequest(
   const callApi = useCallApi();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  const [id] = useState(randomUUID);
 
   return useMutation({
     mutationFn({ budget, size, ...fields }) {
       const body = {
         ...fields,
-        id,
         listingId,
         budgetMinTry: budget.min,
         budgetMaxTry: budget.max,
@@ -57,7 +52,7 @@ export function useSendRequest(
     onSuccess(request) {
       queryClient.setQueryData<BuyerRequest[]>(getRequestsKey(accountId), (requests = []) => [
         request,
-        ...requests.filter((other) => other.id !== id),
+        ...requests.filter((other) => other.id !== request.id),
       ]);
       showToast({ message: t('requests.sent') });
     },

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deleteRequestDraft } from '../services/requestDraft';
 import type { SignOutReason } from '../stores/authStore';
 import { useAppStore } from '../stores/storesContext';
 import { useAccountId } from './useAuth';
@@ -16,7 +17,7 @@ const MESSAGE_KEYS = {
   expired: 'auth.sessionExpired',
 } as const;
 
-/** Cleans up after a session: revokes its token, drops its cached requests, reports its end. */
+/** Cleans up after a session: revokes its token, drops its requests and draft, reports its end. */
 export function useSessionEffects(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,5 +42,6 @@ export function useSessionEffects(): void {
   });
   useEffect(() => {
     if (signOutReason) reportSignOut(signOutReason);
+    if (signOutReason === 'requested' || signOutReason === 'deleted') deleteRequestDraft();
   }, [signOutReason]);
 }

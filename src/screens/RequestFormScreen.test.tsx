@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, requestCode, selectOption } from '../testing/onlineFlows';
@@ -24,6 +25,17 @@ async function fillForm() {
   await fillField('Maximum size (m²)', '٥٠٠');
   await fillField('Name', 'Ayşe Yılmaz');
   await fillField('Phone', '+90 05321234567');
+}
+
+async function sendWithLostResponse() {
+  const sendRequest = fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (request) => {
+    await sendRequest(request);
+    throw new TypeError('Network request failed');
+  });
+  await pressButton('Send request');
+  await screen.findByText('Needs connection');
+  fetchSpy.mockRestore();
 }
 
 async function listRequests(session) {
@@ -97,14 +109,7 @@ test('creates one request when the first response is lost', async () => {
   const session = await server.createSession();
   await openForm(session);
   await fillForm();
-  const sendRequest = fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (request) => {
-    await sendRequest(request);
-    throw new TypeError('Network request failed');
-  });
-  await pressButton('Send request');
-  await screen.findByText('Needs connection');
-  fetchSpy.mockRestore();
+  await sendWithLostResponse();
   expect(await listRequests(session)).toHaveLength(1);
 
   await pressButton('Retry');
@@ -151,4 +156,53 @@ test('leaves an untouched form without a question', async () => {
   await pressButton('Back');
 
   expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+/** Closes the app as the system does: the storage stays as it is, whatever unmounting writes. */
+async function killApp() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await screen.unmountAsync();
+  await AsyncStorage.multiSet(entries);
+}
+
+describe('after the system ends the app', () => {
+  test('the form opens with what was typed, and still asks before discarding it', async () => {
+    await openForm();
+    await fillForm();
+    await killApp();
+
+    await openForm();
+
+    expect(await screen.findByDisplayValue('Ayşe Yılmaz')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('+90 532 123 45 67');
+    expect(screen.getByRole('radio', { name: 'Invest' })).toBeChecked();
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  test('a request whose response was lost is not created twice', async () => {
+    const session = await server.createSession();
+    await openForm(session);
+    await fillForm();
+    await sendWithLostResponse();
+    await killApp();
+    await openForm(session);
+
+    await pressButton('Send request');
+
+    await screen.findByText('SUBMITTED');
+    expect(await listRequests(session)).toHaveLength(1);
+  });
+
+  test('a discarded form stays empty', async () => {
+    await openForm();
+    await fillField('Name', 'Ayşe');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await killApp();
+
+    await openForm();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
 });
