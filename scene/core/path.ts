@@ -1,4 +1,4 @@
-import { getSegmentLength, getSegments } from '../../src/domain/scene/rectangle';
+import { getSegmentLength, getSegments } from '../../src/domain/segments';
 
 /** [x, z] in metres on the ground: x points east and z south. */
 export type Point = [number, number];

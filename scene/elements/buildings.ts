@@ -1,5 +1,6 @@
 import type { ZoningCategory } from '../../src/domain/plan';
-import { getSegmentLength, type Rectangle } from '../../src/domain/scene/rectangle';
+import type { Rectangle } from '../../src/domain/scene/rectangle';
+import { getSegmentLength } from '../../src/domain/segments';
 import { createRectangleRing, type Finish, type MeshBuilder } from '../core/meshBuilder';
 import { getDistanceFromCenter, type Point, spreadEvenly } from '../core/path';
 import { Random } from '../core/random';

@@ -1,7 +1,7 @@
 import { Color, MathUtils } from 'three';
 
 import type { ZoningCategory } from '../../src/domain/plan';
-import { getSegments, isInside } from '../../src/domain/scene/rectangle';
+import { getSegments, isInside } from '../../src/domain/segments';
 import { SITE_RADIUS_M } from '../../src/domain/scene/site';
 import { getDistanceFromCenter, liftPoint, type Point } from '../core/path';
 import { Random } from '../core/random';

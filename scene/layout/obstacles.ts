@@ -1,4 +1,4 @@
-import { getDistanceToSegment, getSegments, isInside } from '../../src/domain/scene/rectangle';
+import { getDistanceToSegment, getSegments, isInside } from '../../src/domain/segments';
 import type { Point } from '../core/path';
 
 const CELL_SIZE_M = 40;

@@ -7,12 +7,8 @@ import {
 } from '../../src/domain/geometry';
 import type { ZoningType } from '../../src/domain/plan';
 import type { BuildingMass } from '../../src/domain/scene/buildingMass';
-import {
-  fitRectangle,
-  getSegments,
-  isInside,
-  type Rectangle,
-} from '../../src/domain/scene/rectangle';
+import { fitRectangle, type Rectangle } from '../../src/domain/scene/rectangle';
+import { getSegments, isInside } from '../../src/domain/segments';
 import {
   type SceneSite,
   SITE_RADIUS_M,

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import { getPolygons, type Position } from '../../src/domain/geometry';
 import type { Bridge, Waterway } from '../../src/domain/plan';
-import { getDistanceToSegment, getSegments, isInside } from '../../src/domain/scene/rectangle';
+import { getDistanceToSegment, getSegments, isInside } from '../../src/domain/segments';
 import { getDistanceFromCenter, Path, type Point, spreadEvenly } from '../core/path';
 import type { Frame } from '../core/scenery';
 

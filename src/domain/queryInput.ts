@@ -2,7 +2,7 @@ import { NO_BLOCK } from './parcelId';
 import type { ParcelNumber } from './plan';
 import { normalizeDigits } from './text';
 
-export const MAX_NUMBER_DIGIT_COUNT = 9;
+const MAX_NUMBER_DIGIT_COUNT = 9;
 
 export interface QueryInput {
   neighbourhoodId: string | null;

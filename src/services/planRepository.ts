@@ -38,7 +38,7 @@ export interface NewParcelOrigins {
   oldParcels: OldParcel[];
 }
 
-export function resolveNewParcel(plan: PlanPackage, row: NewParcelRow): NewParcel {
+function resolveNewParcel(plan: PlanPackage, row: NewParcelRow): NewParcel {
   const zoningType = plan.getZoningType(row.zoning_type_id);
   return readNewParcel(row, zoningType, plan.findNeighbourhood(row.neighbourhood_id));
 }

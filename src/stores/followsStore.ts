@@ -23,7 +23,7 @@ import { defineStoredValue } from '../services/storedValue';
 import { createFollowSynchronizer, type SynchronizerDependencies } from './followSynchronizer';
 import type { WalletStore } from './walletStore';
 
-export const storedFollows = defineStoredValue('pafta.follows', 1, followListSchema);
+const storedFollows = defineStoredValue('pafta.follows', 1, followListSchema);
 
 /** An action that edits the list rejects, and changes nothing, if the storage write fails. */
 export interface FollowsState {

@@ -1,5 +1,5 @@
 import type { BridgeStyle } from '../../../src/domain/plan';
-import { getDistanceToSegment, getSegments } from '../../../src/domain/scene/rectangle';
+import { getDistanceToSegment, getSegments } from '../../../src/domain/segments';
 import type { Scenery } from '../../core/scenery';
 import type { SiteLayout } from '../../layout/siteLayout';
 import type { BridgeLayout } from '../../layout/waterwayLayout';

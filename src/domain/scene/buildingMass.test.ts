@@ -2,13 +2,8 @@ import * as fc from 'fast-check';
 
 import { createLocalProjection } from '../geometry';
 import { computeBuildingMass } from './buildingMass';
-import {
-  getDistanceToSegment,
-  getPointInRectangle,
-  getSegments,
-  isInside,
-  rotatePoint,
-} from './rectangle';
+import { getDistanceToSegment, getSegments, isInside } from '../segments';
+import { getPointInRectangle, rotatePoint } from './rectangle';
 
 const ORIGIN = [28.66, 41.26];
 const { toPosition } = createLocalProjection(ORIGIN);

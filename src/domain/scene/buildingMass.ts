@@ -7,14 +7,8 @@ import {
   type Position,
 } from '../geometry';
 import type { BuildingRight, BuildingRights, NewParcel, ZoningCategory } from '../plan';
-import {
-  fitRectangle,
-  getDistanceToSegment,
-  getPointInRectangle,
-  getSegments,
-  type Rectangle,
-  type Segment,
-} from './rectangle';
+import { getDistanceToSegment, getSegments, type Segment } from '../segments';
+import { fitRectangle, getPointInRectangle, type Rectangle } from './rectangle';
 
 /** One way to use a parcel's building rights. It illustrates them; it is not a design. */
 export interface BuildingMass {

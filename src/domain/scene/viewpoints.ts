@@ -9,7 +9,7 @@ import type { LocalizedNames } from '../language';
 import type { ParcelResult } from '../parcelResult';
 import type { FacilityKind, NewParcel, OldParcel, Waterway } from '../plan';
 import { isDistrict } from './buildingMass';
-import { getDistanceToSegment, getNearestPoint, getSegments } from './rectangle';
+import { getDistanceToSegment, getNearestPoint, getSegments } from '../segments';
 import type { SiteFocus } from './site';
 
 export type Viewpoint = { id: string; center: Position; focus: SiteFocus } & (

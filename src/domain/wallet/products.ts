@@ -1,4 +1,4 @@
-export const PACK_IDS = ['credits_5', 'credits_20', 'credits_40'] as const;
+const PACK_IDS = ['credits_5', 'credits_20', 'credits_40'] as const;
 export const TIERS = ['starter', 'professional', 'vip'] as const;
 export const PRODUCT_IDS = [...PACK_IDS, ...TIERS] as const;
 

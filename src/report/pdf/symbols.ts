@@ -13,7 +13,7 @@ export function selectScaleLength(maxLengthM: number): number {
   return (SCALE_BAR_STEPS.find((step) => step * magnitude <= maxLengthM) ?? 1) * magnitude;
 }
 
-export function renderMapText(text: string, [x, y]: CanvasPoint, color: string = INK): Markup {
+function renderMapText(text: string, [x, y]: CanvasPoint, color: string = INK): Markup {
   return markup`<text x="${x}" y="${y + 3.6}" text-anchor="middle" font-size="10" font-weight="700" fill="${color}">${text}</text>`;
 }
 

@@ -29,7 +29,7 @@ function getCharacterWidth(character: string): number {
   return width;
 }
 
-export function estimateTextWidth(text: string, { fontSize, isBold }: TextStyle): number {
+function estimateTextWidth(text: string, { fontSize, isBold }: TextStyle): number {
   let width = 0;
   for (const character of text) width += getCharacterWidth(character);
   return width * fontSize * (isBold ? BOLD_WIDTH_FACTOR : 1);

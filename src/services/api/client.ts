@@ -3,7 +3,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import { ApiError, ConnectionError, convertErrorBody } from './errors';
 import type { paths } from './schema.generated';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 /** One typed call, such as `(client) => client.GET('/wallet')`. */
 export type ApiRequest<Data> = (
