@@ -26,8 +26,15 @@ class Publication:
 def check_version_order(metadata: PlanMetadata, plans: list[Plan]) -> None:
     if any(plan.version == metadata.version for plan in plans):
         raise PublishError(f"Version {metadata.version} has already been published")
+    if metadata.is_sample and not all(plan.is_sample for plan in plans):
+        raise PublishError(
+            f"Version {metadata.version} is sample data, and an official plan is published"
+        )
     version_key = make_version_key(metadata.published_at, metadata.version)
     for plan in plans:
+        # As in the app, an official plan supersedes a sample of any date.
+        if plan.is_sample != metadata.is_sample:
+            continue
         if version_key <= make_version_key(plan.published_at, plan.version):
             raise PublishError(
                 f"Version {metadata.version} of {metadata.published_at} is not newer than the "
