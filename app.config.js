@@ -62,6 +62,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle is ended at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

@@ -23,6 +23,7 @@ const REQUIRED_NATIVE_SETTINGS = {
     'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
+    'UIApplicationSceneManifest',
   ],
   'ios/Pafta/AppDelegate.swift': ['GMSServices.provideAPIKey', 'isExcludedFromBackup'],
   'android/app/src/main/AndroidManifest.xml': ['com.google.android.geo.API_KEY'],

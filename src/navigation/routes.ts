@@ -45,7 +45,6 @@ export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScr
 
 declare global {
   // React Navigation types useNavigation through this namespace.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParams {}
