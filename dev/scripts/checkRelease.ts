@@ -9,6 +9,7 @@ import { REPOSITORY_ROOT } from './python';
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_PATH = /^\/?(dev|e2e|bench|src\/testing)\//;
+const PAPER_INDEX_PATH = /react-native-paper\/(src|lib\/module)\/index\./;
 const PREBUILD_INPUTS = [
   'package.json',
   'app.config.js',
@@ -64,6 +65,8 @@ function checkBundles(exportDirectory: string): void {
     assert.ok(bundledPaths.includes('/src/App.tsx'), `The ${platform} bundle lacks src/App.tsx`);
     const developmentPaths = bundledPaths.filter((sourcePath) => DEVELOPMENT_PATH.test(sourcePath));
     assert.deepEqual(developmentPaths, [], `The ${platform} bundle holds development code`);
+    const holdsAllOfPaper = bundledPaths.some((sourcePath) => PAPER_INDEX_PATH.test(sourcePath));
+    assert.ok(!holdsAllOfPaper, `The ${platform} bundle holds all of react-native-paper`);
     console.log(`${platform}: ${bundledPaths.length} modules, none from development code`);
   }
 }

@@ -8,7 +8,7 @@ export interface ParcelTarget {
 }
 
 export type TabParams = {
-  Home: undefined;
+  Home: { isNewQuery?: boolean } | undefined;
   Listings: undefined;
   Store: undefined;
   Account: undefined;
