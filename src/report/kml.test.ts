@@ -26,7 +26,7 @@ test('has a placemark for each allocated and overlapping parcel and for the old 
 test('leads with the allocated parcel and its rights', async () => {
   const { placemarks } = await createKml('baklali-142-7');
 
-  expect(placemarks[0]).toMatch(/Allocated: 2,002 m².*1\/2 share.*Floor area ratio: 1\.50/);
+  expect(placemarks[0]).toMatch(/Allocated: 2,002\u00a0m².*1\/2 share.*Floor area ratio: 1\.50/);
 });
 
 test('writes longitude before latitude', async () => {

@@ -43,7 +43,7 @@ test('a moved allocation comes first, with its new number and distance', async (
   expect(group.values).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ label: 'New parcel' }),
-      expect.objectContaining({ label: 'Distance from the old parcel', before: '0 m' }),
+      expect.objectContaining({ label: 'Distance from the old parcel', before: '0\u00a0m' }),
     ]),
   );
 });
@@ -61,7 +61,7 @@ test('a dropped allocation shows its zoning and area against "None"', async () =
 
   expect(listValues(groups)).toEqual([
     { label: 'Zoning', before: expect.stringContaining('Commercial'), after: 'None' },
-    { label: 'Allocated area', before: '2,002 m²', after: 'None' },
+    { label: 'Allocated area', before: '2,002\u00a0m²', after: 'None' },
   ]);
 });
 

@@ -38,9 +38,8 @@ test('draws the scale bar as long as its label says', async () => {
 
   const { html } = createOldParcelDrawing(getFormatters('en'), data)(width);
 
-  const [, lengthM, barWidth] = />(\d+) m<\/text>\s*<rect x="[\d.]+" y="18" width="([\d.]+)"/.exec(
-    html.source,
-  );
+  const [, lengthM, barWidth] =
+    />(\d+)\u00a0m<\/text>\s*<rect x="[\d.]+" y="18" width="([\d.]+)"/.exec(html.source);
   const metresPerPoint = getBoundsSizeM(data.section.bounds).widthM / width;
   expect(barWidth * metresPerPoint).toBeCloseTo(Number(lengthM), 1);
 });

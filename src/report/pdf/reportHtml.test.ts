@@ -34,7 +34,7 @@ test('puts the allocation before the old ground', async () => {
   const { paragraphs } = await createReport(['baklali-142-7']);
 
   expect(paragraphs.join('|')).toMatch(
-    /2,002 m².*Moved 1\.2 km.*1\/2 share.*Planned on the old ground/,
+    /2,002\u00a0m².*Moved 1\.2\u00a0km.*1\/2 share.*Planned on the old ground/,
   );
 });
 

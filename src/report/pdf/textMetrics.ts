@@ -1,7 +1,7 @@
 // Printing runs no script, so page breaks come from these upper bounds of Inter's and Vazirmatn's
 // character widths, in em.
 const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
-  [/[ ijlıIİ.,:;·'’|]/, 0.3],
+  [/[ \u00a0ijlıIİ.,:;·'’|]/, 0.3],
   [/[frt()/²اأإآدذرزژو-]/, 0.46],
   [/[mwмфыжшщюسشصض]/, 0.92],
   [/[a-zçğöşüäéèàáíóúñß]/, 0.61],
