@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openApp, pressButton, selectTab } from './support/app';
+import { openApp, openResult, pressButton, selectTab } from './support/app';
 
 test('acceptance 05: Arabic lays out right-to-left, with zoning names in Arabic', async ({
   page,
@@ -29,4 +29,18 @@ test('typing "142/73" key by key fills both fields', async ({ page }) => {
 
   await expect(page.getByRole('textbox', { name: 'Block' })).toHaveValue('142');
   await expect(page.getByRole('textbox', { name: 'Parcel' })).toHaveValue('73');
+});
+
+test('a repeat lookup takes three taps besides typing', async ({ page }) => {
+  await openApp(page);
+  await openResult(page, 'Boyalık', '207', '4');
+
+  await pressButton(page, 'New query');
+  await expect(page.getByRole('textbox', { name: 'Block' })).toBeFocused();
+  await page.keyboard.type('207');
+  await page.getByRole('textbox', { name: 'Parcel' }).click();
+  await page.keyboard.type('9');
+  await pressButton(page, 'Query');
+
+  await expect(page.getByLabel('Parcel 9', { exact: true })).toBeVisible();
 });

@@ -13,7 +13,6 @@ captureScreens('intro', async ({ page, t, open, capture }) => {
 captureScreens('account', async ({ page, t, open, capture }) => {
   await open();
   await selectTab(page, t('common.tabs.account'));
-  await capture('account');
   await pressButton(page, new RegExp(`^${t('account.language')}`));
   await capture('account-language');
   await pressButton(page, t('common.close'));
@@ -22,4 +21,6 @@ captureScreens('account', async ({ page, t, open, capture }) => {
   await capture('account-end');
   await aboutRow.click();
   await capture('about');
+  await page.getByText(t('auth.privacy')).scrollIntoViewIfNeeded();
+  await capture('about-end');
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { type Page, test } from '@playwright/test';
+import { type Locator, type Page, test } from '@playwright/test';
 
 import { REPOSITORY_ROOT } from '../../dev/scripts/python';
 import { isLanguage, type Language } from '../../src/domain/language';
@@ -36,6 +36,10 @@ export function captureScreens(
       });
     }
   }
+}
+
+export function scrollToCenter(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 function createContext(page: Page, language: Language, width: number): CaptureContext {

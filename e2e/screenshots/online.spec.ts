@@ -8,6 +8,8 @@ import { type CaptureContext, captureScreens } from './capture';
 
 const server = setUpServer({ name: 'online_screenshots' });
 
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
 const createEmail = () => `ayse.${randomUUID().slice(0, 4)}@example.com`;
 
 function fillField({ page }: CaptureContext, name: string, text: string) {
@@ -24,9 +26,7 @@ captureScreens('listings and requests', async (context) => {
   await capture('listings');
   await pressButton(page, new RegExp(`^${t('listings.zoning')}:`));
   await capture('listings-zoning-filter');
-  await page.route(/zoningTypeId=/, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await page.route(/zoningTypeId=/, (route) => route.fulfill({ json: EMPTY_PAGE }));
   await page.getByRole('radio').last().click();
   await capture('listings-no-match');
   await pressButton(page, t('listings.clearFilters'));
@@ -79,7 +79,7 @@ captureScreens('sign-in and deletion', async (context) => {
   await fillField(context, t('auth.code'), code === '142000' ? '142001' : '142000');
   await capture('sign-in-wrong-code');
   await fillField(context, t('auth.code'), code);
-  await expect(page.getByText(t('auth.signedInAs'))).toBeVisible();
+  await expect(page.getByText(t('auth.signedIn'))).toBeVisible();
   await capture('account-signed-in');
   await expect(page.getByText(t('auth.signedIn'))).toBeHidden();
 
@@ -102,4 +102,30 @@ captureScreens('listings that time out', async ({ page, t, open, capture }) => {
   await capture('listings-loading');
   await expect(page.getByText(t('common.needsConnection'))).toBeVisible();
   await capture('listings-needs-connection');
+});
+
+captureScreens('unavailable listings', async ({ page, t, open, capture }) => {
+  const firstRow = page.getByRole('button', { name: /₺/ }).first();
+  const listingUrl = /\/listings\/\d+$/;
+  await open({ apiPort: server.getPort() });
+  await selectTab(page, t('common.tabs.listings'));
+
+  await page.route(listingUrl, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), status: 'sold' } });
+  });
+  await firstRow.click();
+  await capture('listing-sold');
+  await pressButton(page, t('common.back'));
+
+  await page.route(listingUrl, (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: '', fields: [] } }),
+  );
+  await firstRow.click();
+  await capture('listing-withdrawn');
+
+  await page.route('**/listings?*', (route) => route.fulfill({ json: EMPTY_PAGE }));
+  await open({ apiPort: server.getPort() });
+  await selectTab(page, t('common.tabs.listings'));
+  await capture('listings-empty');
 });

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { expect, type Locator, type Page, type Route } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 import { buildSamplePackage } from '../../dev/scripts/python';
 import { pressButton, selectTab } from '../support/app';
 import { createWalletStorage, WALLETS } from '../support/wallet';
-import { type CaptureContext, captureScreens } from './capture';
+import { type CaptureContext, captureScreens, scrollToCenter } from './capture';
 
 const FOLLOWED_PARCELS = ['Baklalı 142/7', 'Yeniköy 400/1', 'Sazlıbosna 118/23', 'Dursunköy 96/11'];
 const BUNDLED_PACKAGE_URL = /plan[^/]*\.db/;
@@ -37,10 +37,6 @@ async function followParcel({ page, t, query }: CaptureContext, parcel: string) 
 
 async function pressRow(page: Page, text: string) {
   await page.getByRole('button', { name: text }).first().click();
-}
-
-function scrollToCenter(locator: Locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 captureScreens('follows', async (context) => {

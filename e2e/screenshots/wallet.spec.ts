@@ -1,4 +1,3 @@
-import type { Locator } from '@playwright/test';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { pressButton, selectTab } from '../support/app';
@@ -9,10 +8,7 @@ import {
   createWalletStorage,
   WALLETS,
 } from '../support/wallet';
-import { captureScreens } from './capture';
-
-const scrollToCenter = (locator: Locator) =>
-  locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+import { captureScreens, scrollToCenter } from './capture';
 
 captureScreens('purchase', async ({ page, t, open, query, capture }) => {
   const billingStorage = createBillingStorage({ delayMs: 4000, outcome: 'success' });
@@ -79,4 +75,11 @@ captureScreens('unavailable store', async ({ page, t, open, capture }) => {
   await open({ storage: createBillingStorage({ delayMs: 0, outcome: 'empty' }) });
   await selectTab(page, t('common.tabs.store'));
   await capture('store-unavailable');
+});
+
+captureScreens('failed purchase', async ({ page, t, open, capture }) => {
+  await open({ storage: createBillingStorage({ delayMs: 0, outcome: 'failed' }) });
+  await selectTab(page, t('common.tabs.store'));
+  await page.getByRole('button', { name: t('wallet.balance.credits', { count: 5 }) }).click();
+  await capture('purchase-failed');
 });

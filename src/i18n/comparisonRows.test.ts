@@ -32,3 +32,9 @@ test('marks the shortest distance', async () => {
 
   expect(rows.Canal.map((cell) => cell.isBest)).toEqual([false, true]);
 });
+
+test('marks the largest allocation', async () => {
+  const rows = await compareParcels('baklali-142-7', 'sazlibosna-118-23', 'dursunkoy-96-11');
+
+  expect(rows.Allocated.filter((cell) => cell.isBest)).toHaveLength(1);
+});

@@ -21,6 +21,8 @@ export interface ComparisonCell {
   isBest?: boolean;
 }
 
+type GetValue = (result: ParcelResult) => number | null | undefined;
+
 export interface ComparisonRow {
   label: string;
   cells: ComparisonCell[];
@@ -88,20 +90,21 @@ export function createComparisonRows(
       const rights = getLeadingRights(result);
       return { text: rights ? formatRight(rights) : NO_VALUE };
     });
+  const isBest = (result: ParcelResult, getValue: GetValue, selectBest: typeof Math.max) => {
+    const knownValues = results.map(getValue).filter((value) => typeof value === 'number');
+    return new Set(knownValues).size > 1 && getValue(result) === selectBest(...knownValues);
+  };
   const createRankedRow = (
     label: string,
-    getValue: (result: ParcelResult) => number | null | undefined,
+    getValue: GetValue,
     formatValue: (value: number) => string,
-    selectBest: (...values: number[]) => number,
-  ) => {
-    const knownValues = results.map(getValue).filter((value) => typeof value === 'number');
-    const bestValue = new Set(knownValues).size > 1 ? selectBest(...knownValues) : undefined;
-    return createRow(label, (result) => {
+    selectBest: typeof Math.max,
+  ) =>
+    createRow(label, (result) => {
       const value = getValue(result);
       if (typeof value !== 'number') return { text: NO_VALUE };
-      return { text: formatValue(value), isBest: value === bestValue };
+      return { text: formatValue(value), isBest: isBest(result, getValue, selectBest) };
     });
-  };
 
   const rows: ComparisonRow[] = [
     createRow(t('compare.zoning'), (result) => describeZoning(formatters, result)),
@@ -114,7 +117,10 @@ export function createComparisonRows(
       const { label, value } = describeOldArea(formatters, oldParcel);
       return { text: value, detail: label };
     }),
-    createRow(t('result.allocated'), (result) => describeAllocatedArea(formatters, result)),
+    createRow(t('result.allocated'), (result) => ({
+      ...describeAllocatedArea(formatters, result),
+      isBest: isBest(result, ({ allocation }) => allocation?.totalAreaM2, Math.max),
+    })),
     createRankedRow(
       t('compare.floorArea'),
       (result) => result.allocation?.estimatedFloorAreaM2,

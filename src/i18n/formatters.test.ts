@@ -4,19 +4,19 @@ import { formatHeight, formatOwnership, formatRatioRight } from './resultText';
 const english = getFormatters('en');
 
 test.each([
-  ['tr', '3.429,93 m²'],
-  ['en', '3,429.93 m²'],
-  ['ru', '3\u00a0429,93 м²'],
-  ['fa', '۳٬۴۲۹٫۹۳ م²'],
+  ['tr', '3.429,93\u00a0m²'],
+  ['en', '3,429.93\u00a0m²'],
+  ['ru', '3\u00a0429,93\u00a0м²'],
+  ['fa', '۳٬۴۲۹٫۹۳\u00a0م²'],
 ])('formats an area in %s', (language, expectedText) => {
   expect(getFormatters(language).formatArea(3429.93)).toBe(expectedText);
 });
 
 test.each([
-  [1, '1 этаж'],
-  [3, '3 этажа'],
-  [5, '5 этажей'],
-  [21, '21 этаж'],
+  [1, '1\u00a0этаж'],
+  [3, '3\u00a0этажа'],
+  [5, '5\u00a0этажей'],
+  [21, '21\u00a0этаж'],
 ])('uses the Russian plural for %d', (count, expectedText) => {
   expect(getFormatters('ru').t('result.rights.storeys', { count })).toBe(expectedText);
 });
@@ -38,9 +38,9 @@ test.each([
 });
 
 test.each([
-  [12.5, 4, '12.5 m · 4 storeys'],
-  [null, 1, '1 storey'],
-  ['unrestricted', 5, '5 storeys'],
+  [12.5, 4, '12.5\u00a0m · 4\u00a0storeys'],
+  [null, 1, '1\u00a0storey'],
+  ['unrestricted', 5, '5\u00a0storeys'],
   [null, 'unrestricted', 'Unrestricted'],
   [null, null, 'Not stated'],
 ])('shows height %j with %j storeys as %s', (maxHeightM, storeyCount, expectedText) => {

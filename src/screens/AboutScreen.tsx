@@ -72,7 +72,7 @@ export function AboutScreen() {
           />
           <ListRow
             icon="shield-lock-outline"
-            title={t('account.about.privacy')}
+            title={t('auth.privacy')}
             onPress={() => openUrl(`${linkBaseUrl}/privacy`)}
           />
         </ListGroup>

@@ -51,6 +51,7 @@ export function AccountScreen() {
           <ListRow
             icon="card-account-details-outline"
             title={t('report.author.title')}
+            subtitle={t('account.authorHint')}
             onPress={() => navigation.navigate('ReportAuthor')}
           />
         </ListGroup>

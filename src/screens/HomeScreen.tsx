@@ -10,13 +10,13 @@ import { RecentQueries } from '../components/history/RecentQueries';
 import { HomeDrawing } from '../components/query/HomeDrawing';
 import { QueryForm } from '../components/query/QueryForm';
 import { CreditPill } from '../components/store/CreditPill';
-import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { surfaces } from '../theme/colors';
 import { sheetEdge, spacing } from '../theme/metrics';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const paddingBottom = useBottomClearance();
   return (
     <Screen surface="chrome">

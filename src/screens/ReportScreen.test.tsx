@@ -36,7 +36,7 @@ test('acceptance 04: the report shows header, parcels, legend colours and discla
     format: 'pdf',
     content: html,
   });
-  expect(await screen.findByText('Saved to Files')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved to Files.')).toBeOnTheScreen();
 });
 
 test('says nothing when the user cancels saving', async () => {

@@ -126,7 +126,7 @@ test('signs out on a 401 and keeps the form', async () => {
   await pressButton('Send request');
 
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
-  expect(screen.getByText(/You sign in first/)).toBeOnTheScreen();
+  expect(screen.getByText(/asked to sign in first/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ayşe Yılmaz');
 });
 

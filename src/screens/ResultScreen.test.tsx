@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openResult, renderApp } from '../testing/renderApp';
+import { openResult, pressButton, renderApp } from '../testing/renderApp';
 
 function changePlanMeta(stores, changes) {
   const { plan } = stores.plan.getState();
@@ -60,4 +60,15 @@ test.each([true, false])('claims a register check only if it passed (%s)', async
   await openResult('Dursunköy', '96', '11');
 
   expect(screen.queryByText('Checked against the cadastral register') !== null).toBe(hasPassed);
+});
+
+test('starts a new query with empty numbers in the same neighbourhood', async () => {
+  await renderApp();
+  await openResult('Dursunköy', '96', '11');
+
+  await pressButton('New query');
+
+  expect(screen.getByRole('button', { name: 'Neighbourhood: Dursunköy' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Block')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Parcel')).toHaveDisplayValue('');
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../components/common/IconButton';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenScroll } from '../components/common/Screen';
 import { ZoningChangeCard } from '../components/follows/ZoningChangeCard';
@@ -18,17 +19,20 @@ import { UnlockWindowNote } from '../components/store/UnlockWindowNote';
 import { useParcelResult } from '../hooks/usePlan';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function ResultScreen({ route }: RootScreenProps<'Result'>) {
+export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const { t } = useTranslation();
   const { oldParcelId } = route.params;
   const query = useParcelResult(oldParcelId);
   const result = query.data;
+  const startNewQuery = () =>
+    navigation.popTo('Tabs', { screen: 'Home', params: { isNewQuery: true } });
   return (
     <Screen surface="chrome">
       <ParcelHeader
         oldParcelId={oldParcelId}
         oldParcel={result?.oldParcel}
         hasArticle18Badge={result?.oldParcel.isArticle18}
+        trailing={<IconButton icon="magnify" label={t('query.new')} onPress={startNewQuery} />}
       />
       <DisclaimerBanner />
       {result ? (

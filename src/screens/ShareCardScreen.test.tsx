@@ -93,7 +93,7 @@ describe('share card', () => {
     await pressButton('Copy link');
 
     expect(setStringAsync).toHaveBeenCalledWith(LINK);
-    expect(await screen.findByText('Link copied')).toBeOnTheScreen();
+    expect(await screen.findByText('Link copied.')).toBeOnTheScreen();
   });
 
   test('shows the same figures as Result and the report', async () => {
@@ -115,7 +115,7 @@ describe('share card', () => {
     await pressButton('Back');
     await pressButton('PDF');
     const { html } = (await screen.findByLabelText('Report preview')).props;
-    const reportText = readParagraphs(html).join('\n');
+    const reportText = readParagraphs(html).join('\n').replaceAll('\u00a0', ' ');
     expect(figures.filter((figure) => !reportText.includes(figure))).toEqual([]);
   });
 });

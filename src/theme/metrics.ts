@@ -13,7 +13,7 @@ export const sizes = {
   oldParcelOutline: 3.5,
 } as const;
 
-export const durations = { sheet: 350, cameraFlight: 900 } as const;
+export const durations = { sheet: 350, screenTransition: 400, cameraFlight: 900 } as const;
 
 export const PRESSED_OPACITY = 0.85;
 export const DISABLED_OPACITY = 0.5;

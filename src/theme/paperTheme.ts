@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Language } from '../domain/language';
 import { colors, surfaces } from './colors';
@@ -7,10 +7,11 @@ import { getFontFamily } from './typography';
 export function createPaperTheme(language: Language): MD3Theme {
   const { chrome } = surfaces;
   return {
-    ...MD3DarkTheme,
+    ...DefaultTheme,
+    dark: true,
     fonts: configureFonts({ config: { fontFamily: getFontFamily(language, 'regular') } }),
     colors: {
-      ...MD3DarkTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.rule,
       onPrimary: colors.onPrimary,
       background: chrome.background,
@@ -18,6 +19,7 @@ export function createPaperTheme(language: Language): MD3Theme {
       surfaceVariant: chrome.divider,
       onSurface: chrome.text,
       outline: chrome.fieldBorder,
+      outlineVariant: chrome.divider,
       error: chrome.danger,
       inverseSurface: colors.glass,
       inverseOnSurface: chrome.text,

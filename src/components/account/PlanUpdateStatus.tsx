@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../platform/services';
@@ -18,10 +19,11 @@ import { Notice } from '../common/Notice';
 function UpdateProgress({ label, percent }: { label: string; percent?: number }) {
   const { formatPercent } = useFormatters();
   const { divider } = useSurfaceColors();
+  useAnnouncement(label);
   return (
     <View style={styles.progress}>
       <View style={styles.texts}>
-        <AppText weight="semibold" aria-live="polite" style={styles.label}>
+        <AppText weight="semibold" style={styles.label}>
           {label}
         </AppText>
         {Boolean(percent) && <AppText tone="secondaryText">{formatPercent(percent ?? 0)}</AppText>}

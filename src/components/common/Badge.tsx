@@ -9,15 +9,21 @@ interface BadgeProps {
   label: string;
   /** "highlight" is filled amber; the other tones are tinted. */
   tone?: TextTone | 'highlight';
+  /** Fits a line of a pinned header: less padding, and no font scaling. */
+  isCompact?: boolean;
 }
 
-export function Badge({ label, tone = 'link' }: BadgeProps) {
+export function Badge({ label, tone = 'link', isCompact }: BadgeProps) {
   const surfaceColors = useSurfaceColors();
   const isHighlight = tone === 'highlight';
   const backgroundColor = isHighlight ? colors.highlight : surfaceColors.tint;
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="label" color={isHighlight ? colors.onHighlight : surfaceColors[tone]}>
+    <View style={[styles.badge, isCompact && styles.compactBadge, { backgroundColor }]}>
+      <AppText
+        variant="label"
+        allowFontScaling={!isCompact}
+        color={isHighlight ? colors.onHighlight : surfaceColors[tone]}
+      >
         {label}
       </AppText>
     </View>
@@ -26,4 +32,5 @@ export function Badge({ label, tone = 'link' }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: spacing.small, paddingVertical: 3, borderRadius: radii.tag },
+  compactBadge: { paddingHorizontal: 6, paddingVertical: 1 },
 });

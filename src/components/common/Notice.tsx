@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/metrics';
 import { useSurfaceColors } from '../../theme/surfaceContext';
 import { AppText } from './AppText';
@@ -27,13 +28,14 @@ interface NoticeProps {
 export function Notice({ tone, title, message, icon, action, style }: NoticeProps) {
   const surfaceColors = useSurfaceColors();
   const noticeColors = { borderColor: surfaceColors[tone], backgroundColor: surfaceColors.field };
+  useAnnouncement(title === undefined ? message : `${title}. ${message}`);
   return (
-    <View role="alert" aria-live="polite" style={[styles.notice, noticeColors, style]}>
+    <View role="alert" style={[styles.notice, noticeColors, style]}>
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View style={styles.content}>
         {title !== undefined && <AppText weight="bold">{title}</AppText>}
         <AppText tone="bodyText">{message}</AppText>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
     </View>
   );
@@ -48,4 +50,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   content: { flex: 1, gap: 2, alignItems: 'flex-start' },
+  // The button's touch target already pads its label.
+  action: { marginTop: -spacing.tiny, marginBottom: -spacing.medium },
 });

@@ -14,6 +14,8 @@ interface ScreenHeaderProps {
   title: string;
   /** A capital label above the title. */
   overline?: string;
+  /** Follows the overline. */
+  badge?: ReactNode;
   hasBackButton?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -33,7 +35,7 @@ function BackButton() {
 
 /** The slate header with the blue rule. */
 export function ScreenHeader(props: ScreenHeaderProps) {
-  const { title, overline, hasBackButton, leading, trailing, pill, children } = props;
+  const { title, overline, badge, hasBackButton, leading, trailing, pill, children } = props;
   const paddingTop = useSafeAreaInsets().top + spacing.small;
   const paddingBottom = pill ? spacing.page : 10;
   return (
@@ -43,9 +45,12 @@ export function ScreenHeader(props: ScreenHeaderProps) {
           {hasBackButton ? <BackButton /> : leading}
           <View style={styles.titles}>
             {overline !== undefined && (
-              <AppText variant="label" numberOfLines={1}>
-                {overline}
-              </AppText>
+              <View style={styles.overline}>
+                <AppText variant="label" maxFontSizeMultiplier={1}>
+                  {overline}
+                </AppText>
+                {badge}
+              </View>
             )}
             <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
   },
   titles: { flex: 1 },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   // A sibling of the header, since Android ignores touches outside a parent's bounds.
   pillAnchor: {
     height: sizes.touchTarget,

@@ -23,7 +23,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
           hitSlop={12}
           value={isOn}
           onValueChange={toggleSwitch}

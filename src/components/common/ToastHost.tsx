@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useAppStore } from '../../stores/storesContext';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -11,6 +13,8 @@ const TOAST_DURATION_MS = 5000;
 export function ToastHost() {
   const toast = useAppStore('toast', (state) => state.toast);
   const dismissToast = useAppStore('toast', (state) => state.dismissToast);
+  const bottom = Math.max(sizes.tabBar + spacing.page, useKeyboardHeight());
+  useAnnouncement(toast?.message);
   if (!toast) return null;
   return (
     <Snackbar
@@ -19,7 +23,7 @@ export function ToastHost() {
       duration={TOAST_DURATION_MS}
       action={toast.action}
       onDismiss={dismissToast}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.snackbar}
     >
       <AppText>{toast.message}</AppText>
@@ -28,6 +32,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: sizes.tabBar + spacing.page, paddingHorizontal: spacing.small },
-  snackbar: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.glassBorder },
+  wrapper: { paddingHorizontal: spacing.small },
+  snackbar: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.rule },
 });

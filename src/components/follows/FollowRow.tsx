@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { ParcelTitle } from '../common/ParcelTitle';
 import { Touchable } from '../common/Touchable';
 
 function describeStatus(
@@ -39,7 +40,7 @@ export function FollowRow({ follow, onOpen, onUnfollow }: FollowRowProps) {
   const formatters = useFormatters();
   const { t } = formatters;
   const { tint, link } = useSurfaceColors();
-  const { number, neighbourhood, fullName } = useParcelName(follow.oldParcelId);
+  const { fullName } = useParcelName(follow.oldParcelId);
   const { icon, text } = describeStatus(formatters, follow);
   const isUnseen = hasUnseenChange(follow);
   return (
@@ -49,10 +50,7 @@ export function FollowRow({ follow, onOpen, onUnfollow }: FollowRowProps) {
           <Icon name={icon} size={22} color={isUnseen ? colors.onHighlight : link} />
         </View>
         <View style={styles.texts}>
-          <View style={styles.name}>
-            <AppText variant="heading">{number}</AppText>
-            <AppText tone="bodyText">{neighbourhood}</AppText>
-          </View>
+          <ParcelTitle oldParcelId={follow.oldParcelId} />
           <AppText
             variant="caption"
             weight={isUnseen ? 'semibold' : 'regular'}
@@ -90,5 +88,4 @@ const styles = StyleSheet.create({
   },
   iconTile: { padding: 11, borderRadius: radii.control },
   texts: { flex: 1, gap: 1 },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

@@ -15,6 +15,7 @@ import { Badge } from '../common/Badge';
 import { ColorChip } from '../common/ColorChip';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { ParcelTitle } from '../common/ParcelTitle';
 import { Touchable } from '../common/Touchable';
 
 /** The remaining free time, or the day of the query. */
@@ -43,7 +44,7 @@ export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps) {
   const { t, formatName } = useFormatters();
   const plan = usePlan();
   const { oldParcelId, zoning } = record;
-  const { number, neighbourhood, fullName } = useParcelName(oldParcelId);
+  const { fullName } = useParcelName(oldParcelId);
   // What the user saw under another plan version may no longer hold.
   const zoningType =
     zoning?.planVersion === plan.meta.version ? plan.findZoningType(zoning.zoningTypeId) : null;
@@ -56,10 +57,7 @@ export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps) {
           <Icon name="map-marker-outline" size={16} tone="secondaryText" />
         )}
         <View style={styles.texts}>
-          <View style={styles.name}>
-            <AppText variant="cardTitle">{number}</AppText>
-            <AppText tone="bodyText">{neighbourhood}</AppText>
-          </View>
+          <ParcelTitle oldParcelId={oldParcelId} />
           {zoningType && (
             <AppText variant="caption" tone="secondaryText" numberOfLines={2}>
               {formatName(zoningType.names)}
@@ -98,5 +96,4 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   texts: { flex: 1, marginStart: 2 },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

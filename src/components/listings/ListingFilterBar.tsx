@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { ZoningCategory } from '../../domain/plan';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ListingFilters } from '../../hooks/useListings';
 import { usePlan } from '../../hooks/usePlan';
@@ -8,6 +9,15 @@ import { spacing } from '../../theme/metrics';
 import { FilterChip } from './FilterChip';
 
 const SORTS = ['newest', 'price_asc', 'price_desc', 'area_asc', 'area_desc'] as const;
+
+/** Uses that buyers look for. The zoning filter lists them before public land. */
+const SALEABLE_CATEGORIES: ZoningCategory[] = [
+  'residential',
+  'mixed',
+  'commercial',
+  'tourism',
+  'industrial',
+];
 
 interface ListingFilterBarProps {
   filters: ListingFilters;
@@ -19,12 +29,15 @@ export function ListingFilterBar({ filters, onChange }: ListingFilterBarProps) {
   const { formatName, language } = useFormatters();
   const { neighbourhoods, zoningTypes } = usePlan();
   const zoningOptions = zoningTypes
-    .map(({ id, names, legendColor }) => ({
+    .map(({ id, names, legendColor, category }) => ({
       value: id,
       label: formatName(names),
       color: legendColor,
+      rank: SALEABLE_CATEGORIES.includes(category) ? 0 : 1,
     }))
-    .sort((left, right) => left.label.localeCompare(right.label, language));
+    .sort(
+      (left, right) => left.rank - right.rank || left.label.localeCompare(right.label, language),
+    );
   return (
     <ScrollView
       horizontal

@@ -18,10 +18,11 @@ interface ListStateProps {
 export function EmptyListings(props: ListStateProps & { onClearFilters?: () => void }) {
   const { query, onClearFilters } = props;
   const { t } = useTranslation();
-  if (query.isPending) return <ListingSkeletons />;
-  if (query.isError) {
+  // A retry makes a query without data pending again.
+  if (query.isError || (query.isPending && query.errorUpdateCount > 0)) {
     return <NeedsConnectionState onRetry={() => query.refetch()} isRetrying={query.isFetching} />;
   }
+  if (query.isPending) return <ListingSkeletons />;
   return (
     <StateMessage
       icon={onClearFilters ? 'filter-off-outline' : 'tag-multiple-outline'}

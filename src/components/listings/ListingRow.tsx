@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Listing } from '../../hooks/useListings';
 import { useListingText } from '../../hooks/useListingText';
 import { surfaces } from '../../theme/colors';
@@ -22,6 +23,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { price, unitPrice, area, neighbourhood, zoning, legendColor } = useListingText(listing);
+  const hasChevron = !useIsNarrowWindow();
   return (
     <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}>
       <Card style={styles.row}>
@@ -31,7 +33,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
           <AppText weight="semibold">{`${neighbourhood} · ${area}`}</AppText>
           <View style={styles.zoning}>
             {legendColor !== undefined && <ColorChip color={legendColor} size={14} />}
-            <AppText tone="secondaryText" numberOfLines={1} style={styles.zoningName}>
+            <AppText tone="secondaryText" numberOfLines={2} style={styles.zoningName}>
               {zoning}
             </AppText>
           </View>
@@ -39,7 +41,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
             {t('listings.perSquareMetre', { price: unitPrice })}
           </AppText>
         </View>
-        <Icon name="chevron-right" tone="secondaryText" />
+        {hasChevron && <Icon name="chevron-right" tone="secondaryText" />}
       </Card>
     </Touchable>
   );

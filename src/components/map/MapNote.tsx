@@ -1,33 +1,18 @@
-import { StyleSheet, View } from 'react-native';
-
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { surfaces } from '../../theme/colors';
 import { mapColors } from '../../theme/mapColors';
-import { radii, spacing } from '../../theme/metrics';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import type { IconName } from '../common/Icon';
+import { OverlayTag } from '../common/OverlayTag';
 
-/** A short message that floats over a map and lets touches through. */
+/** A message over a map, which screen readers announce when it appears. */
 export function MapNote({ icon, text }: { icon: IconName; text: string }) {
+  useAnnouncement(text);
   return (
-    <View aria-live="polite" style={styles.note}>
-      <Icon name={icon} size={14} tone="bodyText" />
-      <AppText variant="caption" weight="semibold" tone="bodyText" style={styles.text}>
-        {text}
-      </AppText>
-    </View>
+    <OverlayTag
+      icon={icon}
+      text={text}
+      color={surfaces.chrome.bodyText}
+      backgroundColor={mapColors.labelBackground}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: spacing.tiny,
-    paddingHorizontal: spacing.small,
-    paddingVertical: 2,
-    borderRadius: radii.tag,
-    backgroundColor: mapColors.labelBackground,
-    pointerEvents: 'none',
-  },
-  text: { flexShrink: 1 },
-});

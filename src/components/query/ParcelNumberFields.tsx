@@ -1,12 +1,19 @@
-import { type RefObject, useRef } from 'react';
+import {
+  type NavigationProp,
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { splitBlockAndParcel } from '../../domain/queryInput';
 import { usePasteQuery } from '../../hooks/usePasteQuery';
 import { usePlan } from '../../hooks/usePlan';
-import { useAppStore } from '../../stores/storesContext';
-import { spacing } from '../../theme/metrics';
+import type { TabParams } from '../../navigation/routes';
+import { useAppStore, useStores } from '../../stores/storesContext';
+import { durations, spacing } from '../../theme/metrics';
 import { SwitchRow } from '../common/SwitchRow';
 import { TextField } from '../common/TextField';
 
@@ -18,13 +25,34 @@ function useHasBlocklessParcels(): boolean {
   return usePlan().findNeighbourhood(neighbourhoodId)?.hasBlocklessParcels ?? false;
 }
 
+type InputRef = RefObject<TextInput | null>;
+
+/** Empties both fields and focuses the first editable one when Result asks for a new query. */
+function useNewQueryRequest(blockRef: InputRef, parcelRef: InputRef): void {
+  const navigation = useNavigation<NavigationProp<TabParams, 'Home'>>();
+  const isNewQuery = useRoute<RouteProp<TabParams, 'Home'>>().params?.isNewQuery;
+  const { queryForm } = useStores();
+  useEffect(() => {
+    if (!isNewQuery) return;
+    const { edit, isBlockless } = queryForm.getState();
+    edit({ blockText: '', parcelText: '' });
+    // An input cannot take the focus until its screen has slid back in.
+    const timer = setTimeout(() => {
+      navigation.setParams({ isNewQuery: false });
+      (isBlockless ? parcelRef : blockRef).current?.focus();
+    }, durations.screenTransition);
+    return () => clearTimeout(timer);
+  }, [isNewQuery, navigation, queryForm, blockRef, parcelRef]);
+}
+
 interface NumberFieldProps {
+  ref: InputRef;
   name: 'block' | 'parcel';
-  parcelRef: RefObject<TextInput | null>;
+  parcelRef: InputRef;
   onSubmit: () => void;
 }
 
-function NumberField({ name, parcelRef, onSubmit }: NumberFieldProps) {
+function NumberField({ ref, name, parcelRef, onSubmit }: NumberFieldProps) {
   const { t } = useTranslation();
   const isBlock = name === 'block';
   const text = useAppStore('queryForm', (state) => state[`${name}Text`]);
@@ -49,7 +77,7 @@ function NumberField({ name, parcelRef, onSubmit }: NumberFieldProps) {
 
   return (
     <TextField
-      ref={isBlock ? undefined : parcelRef}
+      ref={ref}
       label={t(`common.${name}`)}
       error={error && t(`query.errors.${offersNoBlock ? 'zeroBlock' : error}`)}
       value={isDisabled ? t('common.noBlock') : text}
@@ -80,16 +108,19 @@ function NoBlockSwitch() {
 }
 
 export function ParcelNumberFields({ onSubmit }: { onSubmit: () => void }) {
+  const blockRef = useRef<TextInput>(null);
   const parcelRef = useRef<TextInput>(null);
+  useNewQueryRequest(blockRef, parcelRef);
   return (
     <View>
       <View style={styles.row}>
         <NumberField
+          ref={blockRef}
           name="block"
           parcelRef={parcelRef}
           onSubmit={() => parcelRef.current?.focus()}
         />
-        <NumberField name="parcel" parcelRef={parcelRef} onSubmit={onSubmit} />
+        <NumberField ref={parcelRef} name="parcel" parcelRef={parcelRef} onSubmit={onSubmit} />
       </View>
       <NoBlockSwitch />
     </View>

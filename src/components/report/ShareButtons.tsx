@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
@@ -14,12 +15,18 @@ interface ShareButtonsProps {
 
 export function ShareButtons({ alternative, isSharing, onShare }: ShareButtonsProps) {
   const { t } = useTranslation();
+  const hasIcons = !useIsNarrowWindow();
   return (
     <View style={styles.row}>
-      <Button {...alternative} variant="outlined" style={styles.alternative} />
+      <Button
+        {...alternative}
+        icon={hasIcons ? alternative.icon : undefined}
+        variant="outlined"
+        style={styles.alternative}
+      />
       <Button
         label={t('report.share')}
-        icon="share-variant-outline"
+        icon={hasIcons ? 'share-variant-outline' : undefined}
         isBusy={isSharing}
         onPress={onShare}
         style={styles.share}

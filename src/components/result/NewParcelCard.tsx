@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BuildingRights, NewParcel } from '../../domain/plan';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { describeRights, describeSetbacks, formatNewParcelName } from '../../i18n/resultText';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -48,6 +49,14 @@ export function NewParcelCard(props: NewParcelCardProps) {
   const name = formatNewParcelName(formatters, newParcel, oldNeighbourhoodId);
   const notes = describeSetbacks(formatters, rights);
   if (planNote !== null) notes.push(t('result.planNote', { note: planNote }));
+  // A narrow card gives the whole first line to the zoning name, which may be one long word.
+  const isNarrow = useIsNarrowWindow();
+  const shareText = <AppText variant="cardTitle">{share}</AppText>;
+  const shareDetailText = shareDetail !== undefined && (
+    <AppText variant="caption" tone="secondaryText">
+      {shareDetail}
+    </AppText>
+  );
   return (
     <Card>
       <View style={styles.heading}>
@@ -55,18 +64,20 @@ export function NewParcelCard(props: NewParcelCardProps) {
         <AppText variant="cardTitle" style={styles.title}>
           {formatters.formatName(zoningType.names)}
         </AppText>
-        <AppText variant="cardTitle">{share}</AppText>
+        {!isNarrow && shareText}
       </View>
       <View style={styles.details}>
         <AppText variant="caption" tone="secondaryText" style={styles.title}>
           {`${name} · ${formatters.formatArea(newParcel.areaM2)}`}
         </AppText>
-        {shareDetail !== undefined && (
-          <AppText variant="caption" tone="secondaryText">
-            {shareDetail}
-          </AppText>
-        )}
+        {!isNarrow && shareDetailText}
       </View>
+      {isNarrow && (
+        <View style={styles.details}>
+          {shareText}
+          {shareDetailText}
+        </View>
+      )}
       {warning && (
         <AppText weight="semibold" tone="warning" style={styles.details}>
           {warning}
@@ -86,7 +97,13 @@ export function NewParcelCard(props: NewParcelCardProps) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flex: 1 },
-  details: { flexDirection: 'row', gap: spacing.small, marginTop: -6, marginStart: 26 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.small,
+    marginTop: -6,
+    marginStart: 26,
+  },
   rights: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   right: { flexGrow: 1, gap: 2 },
 });

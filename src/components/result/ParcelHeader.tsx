@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,10 +40,12 @@ interface ParcelHeaderProps {
   /** Adds the area once the parcel is read. */
   oldParcel?: OldParcel | null;
   hasArticle18Badge?: boolean;
+  trailing?: ReactNode;
 }
 
 /** The pinned header of Result and Preview. It holds no paid data. */
-export function ParcelHeader({ oldParcelId, oldParcel, hasArticle18Badge }: ParcelHeaderProps) {
+export function ParcelHeader(props: ParcelHeaderProps) {
+  const { oldParcelId, oldParcel, hasArticle18Badge, trailing } = props;
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { district } = usePlan().meta;
@@ -57,7 +60,8 @@ export function ParcelHeader({ oldParcelId, oldParcel, hasArticle18Badge }: Parc
       // The district is a Turkish name, whatever the language of the app.
       overline={district.toLocaleUpperCase('tr')}
       title={neighbourhood}
-      trailing={hasArticle18Badge && <Badge label={t('common.article18')} />}
+      badge={hasArticle18Badge && <Badge isCompact label={t('common.article18')} />}
+      trailing={trailing}
     >
       <View style={styles.tiles}>
         <FactTile label={t('common.block')} value={block === NO_BLOCK ? NO_VALUE : String(block)} />

@@ -11,14 +11,13 @@ import { Chip } from '../common/Chip';
 import { SampleDataTag } from '../common/SampleDataTag';
 import { ParcelSection } from './ParcelSection';
 
-const HEIGHT_TO_WIDTH_RATIO = 0.54;
-const MAX_HEIGHT = 280;
+const HEIGHT_TO_WINDOW_RATIO = 0.23;
 
 /** Draws the old parcel, and offers a view of each allocated parcel that lies elsewhere. */
 export function ResultDrawing({ result }: { result: ParcelResult }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { width } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const views = useMemo(() => {
     const movedParcels = result.allocation?.parcels.filter((parcel) => parcel.relocation) ?? [];
@@ -34,13 +33,13 @@ export function ResultDrawing({ result }: { result: ParcelResult }) {
 
   return (
     <View style={styles.container}>
+      <SampleDataTag style={styles.sampleTag} />
       <ParcelSection
         focus={selectedView.focus}
         width={width}
-        height={Math.min(MAX_HEIGHT, Math.round(width * HEIGHT_TO_WIDTH_RATIO))}
+        height={Math.round(windowHeight * HEIGHT_TO_WINDOW_RATIO)}
         label={t('result.sectionLabel', { parcel: selectedView.label })}
       />
-      <SampleDataTag style={styles.sampleTag} />
       {views.length > 1 && (
         <ScrollView horizontal role="radiogroup" contentContainerStyle={styles.chips}>
           {views.map((view, index) => (
@@ -60,13 +59,7 @@ export function ResultDrawing({ result }: { result: ParcelResult }) {
 
 const styles = StyleSheet.create({
   container: { marginHorizontal: -spacing.page, marginTop: -spacing.page },
-  sampleTag: {
-    position: 'absolute',
-    top: 0,
-    alignSelf: 'center',
-    borderTopStartRadius: 0,
-    borderTopEndRadius: 0,
-  },
+  sampleTag: { alignSelf: 'stretch', justifyContent: 'center', borderRadius: 0 },
   chips: {
     flexGrow: 1,
     gap: spacing.small,

@@ -75,8 +75,8 @@ export function SunClockBar({ clock }: { clock: SunClock }) {
         </View>
       </Touchable>
       <Slider
-        aria-label={t('scene.timeOfDay')}
-        aria-valuetext={time}
+        accessibilityLabel={t('scene.timeOfDay')}
+        accessibilityValue={{ text: time }}
         minimumValue={0}
         maximumValue={LAST_MINUTE_OF_DAY}
         step={1}

@@ -25,7 +25,7 @@ export function ProductCatalog({ checkout }: { checkout: Checkout }) {
       >
         <Button
           variant="outlined"
-          label={t('store.unavailable.action')}
+          label={t('follows.lookUp')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
         />
       </StateMessage>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 
 interface StoreSectionProps {
@@ -14,13 +15,14 @@ interface StoreSectionProps {
 
 export function StoreSection({ title, subtitle, isPending, children }: StoreSectionProps) {
   const { t } = useTranslation();
+  useAnnouncement(isPending ? t('store.pending') : undefined);
   return (
     <View style={styles.section}>
       <View>
         <AppText role="heading" variant="heading">
           {title}
         </AppText>
-        <AppText aria-live="polite" tone={isPending ? 'link' : 'secondaryText'}>
+        <AppText tone={isPending ? 'link' : 'secondaryText'}>
           {isPending ? t('store.pending') : subtitle}
         </AppText>
       </View>
