@@ -109,6 +109,18 @@ test('needs a connection, and loads on Retry', async () => {
   expect(await screen.findByText('No listings yet.')).toBeOnTheScreen();
 });
 
+test('keeps "Needs connection" on the screen during a retry', async () => {
+  await server.setFaults({ status: 503 });
+  await renderApp({ services: server.createServices() });
+  await selectTab('Listings');
+  await screen.findByText('Needs connection');
+  await server.setFaults({ delayMs: 1000, pathPrefix: '/listings' });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Retry', busy: true })).toBeOnTheScreen();
+});
+
 test('keeps the loaded listings when a refresh fails', async () => {
   await openListings();
   await server.setFaults({ status: 503 });

@@ -41,7 +41,7 @@ function ParcelSelection({ results }: { results: ParcelResult[] }) {
           <>
             <AppText tone="secondaryText">{t('compare.hint', { max: MAX_SELECTED_COUNT })}</AppText>
             <View style={styles.toolbar}>
-              <AppText variant="label" aria-live="polite">
+              <AppText variant="label">
                 {t('compare.selectedCount', { selectedCount: selectedIds.length })}
               </AppText>
               <Button

@@ -46,7 +46,7 @@ export function ComparisonColumnHeader({ oldParcelId }: { oldParcelId: string })
       onPress={() => void openParcel({ oldParcelId, destination: 'Result', asksFirst: true })}
       style={styles.tile}
     >
-      <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+      <AppText variant="caption" tone="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
         {neighbourhood}
       </AppText>
       <AppText variant="cardTitle" maxFontSizeMultiplier={1.2}>

@@ -23,7 +23,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { price, unitPrice, area, neighbourhood, zoning, legendColor } = useListingText(listing);
-  const hasChevron = !useIsNarrowWindow();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}>
       <Card style={styles.row}>
@@ -33,7 +33,12 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
           <AppText weight="semibold">{`${neighbourhood} · ${area}`}</AppText>
           <View style={styles.zoning}>
             {legendColor !== undefined && <ColorChip color={legendColor} size={14} />}
-            <AppText tone="secondaryText" numberOfLines={2} style={styles.zoningName}>
+            <AppText
+              variant={isNarrow ? 'caption' : 'body'}
+              tone="secondaryText"
+              numberOfLines={2}
+              style={styles.zoningName}
+            >
               {zoning}
             </AppText>
           </View>
@@ -41,7 +46,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
             {t('listings.perSquareMetre', { price: unitPrice })}
           </AppText>
         </View>
-        {hasChevron && <Icon name="chevron-right" tone="secondaryText" />}
+        {!isNarrow && <Icon name="chevron-right" tone="secondaryText" />}
       </Card>
     </Touchable>
   );
@@ -69,7 +74,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 10 },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2, marginStart: spacing.medium },
   zoning: { flexDirection: 'row', alignItems: 'center', gap: 6, alignSelf: 'stretch' },
-  zoningName: { flexShrink: 1 },
+  zoningName: { flex: 1 },
   skeletons: { gap: spacing.medium },
   skeletonLines: { flex: 1, gap: 10, marginStart: spacing.medium },
   skeletonShape: {

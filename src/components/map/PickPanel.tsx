@@ -7,6 +7,7 @@ import { isVip } from '../../domain/wallet/subscription';
 import type { MyLocation } from '../../hooks/useMyLocation';
 import { useWallet } from '../../hooks/useWallet';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { BottomPanel } from '../common/Screen';
@@ -30,14 +31,16 @@ interface PickPanelProps {
 export function PickPanel({ showsParcels, myLocation }: PickPanelProps) {
   const { t } = useTranslation();
   const costText = useTapCostText();
+  const hint = t(showsParcels ? 'map.pick.tapHint' : 'map.pick.zoomHint');
+  useAnnouncement(hint);
   return (
     <View style={styles.overlap}>
       <BottomPanel>
         <View style={styles.row}>
           <View style={styles.texts}>
             {/* One line, so that the map keeps its size when the hint changes. */}
-            <AppText variant="cardTitle" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
-              {t(showsParcels ? 'map.pick.tapHint' : 'map.pick.zoomHint')}
+            <AppText variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit>
+              {hint}
             </AppText>
             <AppText variant="caption" tone="secondaryText">
               {costText}

@@ -3,6 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePasteQuery } from '../../hooks/usePasteQuery';
 import { useQuerySubmit } from '../../hooks/useQuerySubmit';
 import { spacing } from '../../theme/metrics';
@@ -18,6 +19,7 @@ export function QueryForm() {
   const navigation = useNavigation();
   const pasteQuery = usePasteQuery();
   const { submitQuery, choice, openOldParcel, dismissChoice } = useQuerySubmit();
+  const hasButtonIcons = !useIsNarrowWindow();
   return (
     <View style={styles.form}>
       <View style={styles.heading}>
@@ -38,13 +40,13 @@ export function QueryForm() {
       <View style={styles.buttons}>
         <Button
           label={t('query.submit')}
-          icon="magnify"
+          icon={hasButtonIcons ? 'magnify' : undefined}
           onPress={submitQuery}
           style={styles.submitButton}
         />
         <Button
           label={t('query.pickFromMap')}
-          icon="gesture-tap"
+          icon={hasButtonIcons ? 'gesture-tap' : undefined}
           variant="outlined"
           onPress={() => navigation.navigate('PickFromMap')}
           style={styles.mapButton}
@@ -69,8 +71,8 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     marginBottom: -spacing.small,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.small },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
-  submitButton: { flexGrow: 20 },
+  submitButton: { flexGrow: 3 },
   mapButton: { flexGrow: 1 },
 });

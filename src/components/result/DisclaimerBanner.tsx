@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -8,9 +9,10 @@ import { Icon } from '../common/Icon';
 
 export function DisclaimerBanner() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.banner}>
-      <Icon name="information-outline" size={18} color={colors.noticeText} />
+      {!isNarrow && <Icon name="information-outline" size={18} color={colors.noticeText} />}
       <AppText
         variant="caption"
         color={colors.noticeText}
