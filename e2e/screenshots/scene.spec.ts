@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 import { pressButton } from '../support/app';
 import { captureScreens } from './capture';
 
+/** Without a GPU, a new viewpoint takes seconds to draw. */
+const SOFTWARE_RENDER_DELAY_MS = 3000;
+
 captureScreens('scene', async ({ page, t, open, query, capture }) => {
   const openScene = async (parcel: string) => {
     await query(parcel);
@@ -25,6 +28,7 @@ captureScreens('scene', async ({ page, t, open, query, capture }) => {
   await captureSheet(new RegExp(`^${t('scene.season')}:`), 'scene-season');
   await page.getByRole('switch', { name: t('scene.night') }).click();
   await page.getByRole('radio').nth(2).click();
+  await page.waitForTimeout(SOFTWARE_RENDER_DELAY_MS);
   await capture('scene-bridge-night');
   await page.frameLocator('iframe').locator('canvas').dispatchEvent('webglcontextlost');
   await capture('scene-context-lost');

@@ -28,7 +28,7 @@ export function Chip({ label, isSelected, trailingIcon, role = 'radio', ...props
       {...props}
       style={[styles.chip, chipColors, props.style]}
     >
-      <AppText weight="semibold" color={contentColor} style={styles.label}>
+      <AppText weight="semibold" color={contentColor} isCentered style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={contentColor} />}

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.medium,
     paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
     borderRadius: radii.control,
   },
   label: { flex: 1, alignItems: 'flex-start' },

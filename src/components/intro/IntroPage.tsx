@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -15,15 +16,15 @@ const ILLUSTRATIONS = {
   map: MapIllustration,
   report: ReportIllustration,
 };
-const NARROW_WIDTH = 360;
 
 export type IntroTopic = keyof typeof ILLUSTRATIONS;
 
 export function IntroPage({ topic, width }: { topic: IntroTopic; width: number }) {
   const { t } = useTranslation();
   const Illustration = ILLUSTRATIONS[topic];
+  const isNarrow = useIsNarrowWindow();
   const headlineProps = {
-    variant: width < NARROW_WIDTH ? 'keyFigure' : 'headline',
+    variant: isNarrow ? 'keyFigure' : 'headline',
     maxFontSizeMultiplier: 1.15,
   } as const;
   return (

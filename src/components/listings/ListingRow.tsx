@@ -29,7 +29,14 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
       <Card style={styles.row}>
         <ListingDrawing listing={listing} {...THUMBNAIL_SIZE} />
         <View style={styles.texts}>
-          <AppText variant="title">{price}</AppText>
+          <AppText
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.15}
+          >
+            {price}
+          </AppText>
           <AppText weight="semibold">{`${neighbourhood} · ${area}`}</AppText>
           <View style={styles.zoning}>
             {legendColor !== undefined && <ColorChip color={legendColor} size={14} />}
@@ -37,6 +44,7 @@ export const ListingRow = memo(function ListingRow({ listing }: { listing: Listi
               variant={isNarrow ? 'caption' : 'body'}
               tone="secondaryText"
               numberOfLines={2}
+              android_hyphenationFrequency="normal"
               style={styles.zoningName}
             >
               {zoning}

@@ -17,7 +17,7 @@ import { ScreenHeader } from '../common/ScreenHeader';
 const PINNED_MAX_FONT_SCALE = 1.2;
 const NO_VALUE = '–';
 
-/** Tiles never truncate. When space is short, the wide tile wraps its label. */
+/** When space is short, the wide tile wraps its label and shrinks its value. */
 function FactTile({ label, value, isWide }: LabelledValue & { isWide?: boolean }) {
   return (
     <View
@@ -28,7 +28,12 @@ function FactTile({ label, value, isWide }: LabelledValue & { isWide?: boolean }
       <AppText variant="label" maxFontSizeMultiplier={1}>
         {label}
       </AppText>
-      <AppText variant="heading" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+      <AppText
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+      >
         {value}
       </AppText>
     </View>
