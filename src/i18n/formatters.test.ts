@@ -54,3 +54,7 @@ test.each([
 ])('shows the ownership ratio %d as %s', (ratio, expectedText) => {
   expect(formatOwnership(english, ratio)).toBe(expectedText);
 });
+
+test('an Arabic edge length reads right to left inside a drawing', () => {
+  expect(getFormatters('ar').formatEdgeLength(85.8)).toMatch(/^\u200f/);
+});

@@ -9,12 +9,18 @@ import { fr } from 'date-fns/locale/fr';
 import { ru } from 'date-fns/locale/ru';
 import { tr } from 'date-fns/locale/tr';
 
-import { getLocalizedName, type Language, type LocalizedNames } from '../domain/language';
+import {
+  getLocalizedName,
+  isRightToLeft,
+  type Language,
+  type LocalizedNames,
+} from '../domain/language';
 import { NO_BLOCK } from '../domain/parcelId';
 import type { ParcelNumber } from '../domain/plan';
 import { i18n } from './i18n';
 
 const DATE_LOCALES = { tr, en: enGB, ar, de, es, fa: faIR, fr, ru };
+const RIGHT_TO_LEFT_MARK = '\u200f';
 const SMALLEST_PERCENT = 0.1;
 
 function createFormatters(language: Language) {
@@ -59,7 +65,9 @@ function createFormatters(language: Language) {
       }),
     /** A height or setback from the plan. */
     formatLength: (lengthM: number) => t('common.units.metres', { value: formatNumber(lengthM) }),
+    /** Drawings are laid out left to right, so the label carries its own direction. */
     formatEdgeLength: (lengthM: number) =>
+      (isRightToLeft(language) ? RIGHT_TO_LEFT_MARK : '') +
       t('common.units.metres', { value: formatTenths(lengthM) }),
     formatDistance: (distanceM: number) =>
       Math.round(distanceM) < 1000

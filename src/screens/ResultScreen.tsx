@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BelowTheFold } from '../components/common/BelowTheFold';
 import { IconButton } from '../components/common/IconButton';
 import { Notice } from '../components/common/Notice';
 import { Screen, ScreenScroll } from '../components/common/Screen';
@@ -51,10 +52,12 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
               />
             )}
             <OverlapSection result={result} />
-            <NearbySection result={result} />
-            <ExportKmlButton result={result} />
-            <UnlockWindowNote oldParcelId={oldParcelId} />
-            <PlanFootnote plan={result.plan} />
+            <BelowTheFold>
+              <NearbySection result={result} />
+              <ExportKmlButton result={result} />
+              <UnlockWindowNote oldParcelId={oldParcelId} />
+              <PlanFootnote plan={result.plan} />
+            </BelowTheFold>
           </ScreenScroll>
           <ResultActions oldParcelId={oldParcelId} />
         </>
