@@ -1,5 +1,7 @@
-import { existsSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 
@@ -7,6 +9,7 @@ import { DEV_PORTS } from '../ports';
 import { EXPO_ENVIRONMENT, prepareAssets } from './prepareAssets';
 import { buildSamplePackage, runPythonModule, SERVER_DIRECTORY } from './python';
 
+const { reset } = parseArgs({ options: { reset: { type: 'boolean' } } }).values;
 const selectedPackage = process.env.PLAN_PACKAGE;
 const packagePath = selectedPackage ? path.resolve(selectedPackage) : buildSamplePackage('sample');
 if (!existsSync(packagePath)) {
@@ -14,6 +17,14 @@ if (!existsSync(packagePath)) {
   process.exit(1);
 }
 prepareAssets(packagePath);
+
+const serverOptions = ['--port', DEV_PORTS.api, '--plan', '"$PLAN_PACKAGE"'];
+if (reset) serverOptions.push('--reset');
+if (selectedPackage) {
+  // In a shared database, the app would update itself to a newer plan published there earlier.
+  const packageHash = createHash('sha256').update(readFileSync(packagePath)).digest('hex');
+  serverOptions.push('--database', `pafta_dev_${packageHash.slice(0, 8)}`);
+}
 
 console.log(`
 Browser preview    http://localhost:${DEV_PORTS.preview}
@@ -29,7 +40,7 @@ if (!selectedPackage) {
 const { result } = concurrently([
   {
     name: 'server',
-    command: `.venv/bin/python -m dev.serve --port ${DEV_PORTS.api} --plan "$PLAN_PACKAGE"`,
+    command: `.venv/bin/python -m dev.serve ${serverOptions.join(' ')}`,
     cwd: SERVER_DIRECTORY,
     env: { PLAN_PACKAGE: packagePath, PYTHONUNBUFFERED: '1' },
   },

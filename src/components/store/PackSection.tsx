@@ -47,7 +47,7 @@ function PackCard({ pack, isBestValue, checkout }: PackCardProps) {
           <AppText variant="headline" tone="link" {...FITTED_TEXT}>
             {formatInteger(count)}
           </AppText>
-          <AppText tone="secondaryText" {...FITTED_TEXT}>
+          <AppText variant="caption" tone="secondaryText" {...FITTED_TEXT}>
             {t('store.packs.unit', { count })}
           </AppText>
         </View>
