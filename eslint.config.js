@@ -69,7 +69,11 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // The plan package and the scene are generated, so a fresh clone lacks them.
+      'import/no-unresolved': ['error', { ignore: ['\\.(db|html)$'] }],
+    },
   },
   {
     files: ['**/*.js'],
