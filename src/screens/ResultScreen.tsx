@@ -54,10 +54,10 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
             <OverlapSection result={result} />
             <BelowTheFold>
               <NearbySection result={result} />
-              <ExportKmlButton result={result} />
-              <UnlockWindowNote oldParcelId={oldParcelId} />
-              <PlanFootnote plan={result.plan} />
             </BelowTheFold>
+            <ExportKmlButton result={result} />
+            <UnlockWindowNote oldParcelId={oldParcelId} />
+            <PlanFootnote plan={result.plan} />
           </ScreenScroll>
           <ResultActions oldParcelId={oldParcelId} />
         </>

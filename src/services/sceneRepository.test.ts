@@ -41,7 +41,7 @@ test('a facility label states the same distance as the result', async () => {
   expect(labels).toContainEqual({
     kind: nearest.kind,
     title: nearest.names.en,
-    detail: `${nearest.distanceM} m`,
+    detail: `${nearest.distanceM}\u00a0m`,
     position: nearest.position,
   });
 });

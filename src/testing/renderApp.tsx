@@ -61,4 +61,6 @@ export async function submitQuery(neighbourhood: string, block: string, parcel: 
 export async function openResult(neighbourhood: string, block: string, parcel: string) {
   await submitQuery(neighbourhood, block, parcel);
   await screen.findByText('PLANNED ON THE OLD GROUND');
+  // Lets the content below the fold mount.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
